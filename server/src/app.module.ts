@@ -1,0 +1,43 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { ConfigModule } from '@nestjs/config';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { AccountModule } from './account/account.module.js';
+import { AiModule } from './ai/ai.module.js';
+import { AuthGuard } from './auth/auth.guard.js';
+import { AuthModule, type IdentityModule } from './auth/auth.module.js';
+import { httpConfig } from './config/http.config.js';
+import { DatabaseModule } from './database/database.module.js';
+import { EncryptionModule } from './encryption/encryption.module.js';
+import { ApiExceptionFilter } from './errors/api-exception.filter.js';
+import { ValidationPipe } from './errors/validation.pipe.js';
+import { PhotosModule } from './photos/photos.module.js';
+import { RateLimitGuard } from './rate-limit/rate-limit.guard.js';
+import { RateLimitModule } from './rate-limit/rate-limit.module.js';
+import { SyncModule } from './sync/sync.module.js';
+import { VoiceModule } from './voice/voice.module.js';
+
+@Module({
+  imports: [
+    ConfigModule.forFeature(httpConfig),
+    DatabaseModule,
+    EncryptionModule,
+    RateLimitModule,
+    AccountModule,
+    AiModule,
+    PhotosModule,
+    SyncModule,
+    VoiceModule,
+  ],
+  providers: [
+    { provide: APP_FILTER, useClass: ApiExceptionFilter },
+    { provide: APP_PIPE, useValue: new ValidationPipe() },
+    // Guards run in this order; the rate limit needs the authenticated user.
+    { provide: APP_GUARD, useExisting: AuthGuard },
+    { provide: APP_GUARD, useExisting: RateLimitGuard },
+  ],
+})
+export class AppModule {
+  static register(identityModule: IdentityModule): DynamicModule {
+    return { module: AppModule, imports: [AuthModule.register(identityModule)] };
+  }
+}
