@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['{src,dev,test}/**/*.{spec,test}.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

@@ -1,15 +1,14 @@
 import { Module, type DynamicModule } from '@nestjs/common';
-import { ConfigModule } from '@nestjs/config';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { AccountModule } from './account/account.module.js';
 import { AiModule } from './ai/ai.module.js';
 import { AuthGuard } from './auth/auth.guard.js';
 import { AuthModule, type IdentityModule } from './auth/auth.module.js';
-import { httpConfig } from './config/http.config.js';
 import { DatabaseModule } from './database/database.module.js';
 import { EncryptionModule } from './encryption/encryption.module.js';
 import { ApiExceptionFilter } from './errors/api-exception.filter.js';
 import { ValidationPipe } from './errors/validation.pipe.js';
+import { HealthModule } from './health/health.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import { RateLimitGuard } from './rate-limit/rate-limit.guard.js';
 import { RateLimitModule } from './rate-limit/rate-limit.module.js';
@@ -18,9 +17,9 @@ import { VoiceModule } from './voice/voice.module.js';
 
 @Module({
   imports: [
-    ConfigModule.forFeature(httpConfig),
     DatabaseModule,
     EncryptionModule,
+    HealthModule,
     RateLimitModule,
     AccountModule,
     AiModule,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseEnvironment } from '../config/parse-environment.js';
 
 const environmentSchema = z.object({
-  USER_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  USER_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
   ANONYMOUS_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120),
 });
 

@@ -1,0 +1,4 @@
+CREATE TABLE "key_checks" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"encrypted_value" "bytea" NOT NULL
+);
