@@ -5,7 +5,6 @@ export interface EndpointCheck {
 }
 
 interface CheckResult {
-  check: string;
   passed: boolean;
   durationMs: number;
   failure?: string;
@@ -24,10 +23,9 @@ export async function runCheck(check: EndpointCheck): Promise<CheckResult> {
   const getDurationMs = (): number => Math.round(performance.now() - startTime);
   try {
     await check.run();
-    return { check: check.name, passed: true, durationMs: getDurationMs() };
+    return { passed: true, durationMs: getDurationMs() };
   } catch (error) {
     return {
-      check: check.name,
       passed: false,
       durationMs: getDurationMs(),
       failure: describeFailure(error),
