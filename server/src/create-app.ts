@@ -7,6 +7,7 @@ import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import type { IdentityModule } from './auth/auth.module.js';
 import { httpConfig, type HttpConfig } from './config/http.config.js';
+import { VoiceSocketAdapter } from './voice/voice-socket.adapter.js';
 
 const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
 
@@ -31,6 +32,7 @@ export async function createApp({
   app.set('etag', false);
   app.use(helmet(), disableCaching, compression({ filter: shouldCompress }));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
+  app.useWebSocketAdapter(new VoiceSocketAdapter(app));
   return app;
 }
 

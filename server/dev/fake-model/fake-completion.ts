@@ -1,3 +1,4 @@
+import { createVoiceSummaryReply } from '../fake-realtime/voice-summary-reply.js';
 import type { CompletionRequest } from './completion-request.js';
 import { parsePrompt, removeFaultMarkers, type FakePrompt } from './fake-prompt.js';
 import { createChatReply } from './replies/chat-reply.js';
@@ -14,6 +15,7 @@ export interface FakeCompletion {
 const STRUCTURED_REPLY_FACTORIES: Record<string, (prompt: FakePrompt) => object> = {
   purpose: createPurposeReply,
   goals: createGoalsReply,
+  voice_summary: createVoiceSummaryReply,
 };
 
 // Stand-ins for the classifier's judgment, so that the blocked states can be tried by typing.

@@ -3,6 +3,10 @@ import { createServer, type IncomingMessage, type Server, type ServerResponse } 
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { z } from 'zod';
+import {
+  attachFakeRealtimeServer,
+  type FakeRealtimeServer,
+} from '../fake-realtime/fake-realtime-server.js';
 import { completionRequestSchema, type CompletionRequest } from './completion-request.js';
 import { sendCompletion, sendJson, streamCompletion } from './completion-response.js';
 import { createCompletion } from './fake-completion.js';
@@ -25,6 +29,7 @@ export interface FakeModelServer {
   environment: Record<string, string>;
   /** The latest valid requests, oldest first. Other processes read them at GET /v1/requests. */
   requests: RecordedRequest[];
+  realtime: FakeRealtimeServer;
   close(): Promise<void>;
 }
 
@@ -62,7 +67,7 @@ function sendError(response: ServerResponse, error: unknown): void {
   sendJson(response, status, { error: { message, type, code: null, param: null } });
 }
 
-/** Starts a Chat Completions endpoint with canned replies on the loopback interface. */
+/** Starts Chat Completions and Realtime endpoints with canned replies on the loopback interface. */
 export async function startFakeModelServer({
   port = 0,
   chunkIntervalMs = 0,
@@ -99,6 +104,7 @@ export async function startFakeModelServer({
     handleRequest(request, response).catch((error: unknown) => sendError(response, error));
   });
   await once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  const realtime = attachFakeRealtimeServer(httpServer, { apiKey: FAKE_API_KEY, chunkIntervalMs });
   const baseUrl = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}/v1`;
 
   return {
@@ -113,7 +119,9 @@ export async function startFakeModelServer({
       AI_PROVIDER_NAME: 'Norte Demo',
     },
     requests,
+    realtime,
     async close(): Promise<void> {
+      realtime.close();
       httpServer.close();
       httpServer.closeAllConnections();
       await once(httpServer, 'close');

@@ -1,4 +1,6 @@
 import { exitOnStartupError } from '../../errors/exit-on-startup-error.js';
+import { createVoiceChecks } from '../../voice/voice-checks.js';
+import { voiceConfig } from '../../voice/voice.config.js';
 import { aiConfig } from '../ai.config.js';
 import { ModelClient } from '../model/model.client.js';
 import { runCheck } from './endpoint-check.js';
@@ -7,7 +9,10 @@ import { createTextChecks } from './text-checks.js';
 try {
   const config = aiConfig();
   const modelClient = new ModelClient(config);
-  const checks = createTextChecks(config, modelClient);
+  const checks = [
+    ...createTextChecks(config, modelClient),
+    ...createVoiceChecks(config, voiceConfig()),
+  ];
   console.log(`Checking ${config.model} at ${config.baseUrl}\n`);
 
   // Sequential, so that each duration is that of one request on an idle endpoint.
