@@ -9,3 +9,9 @@ export const HIGH_RATE_LIMIT_ENVIRONMENT = {
   USER_REQUESTS_PER_MINUTE: '1000000',
   ANONYMOUS_REQUESTS_PER_MINUTE: '1000000',
 };
+
+export function setEnvironmentDefaults(defaults: Record<string, string>): void {
+  for (const [name, value] of Object.entries(defaults)) {
+    process.env[name] ||= value;
+  }
+}

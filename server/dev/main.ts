@@ -1,0 +1,5 @@
+import { exitOnStartupError } from '../src/errors/exit-on-startup-error.js';
+import { runDevServer } from './dev-server.js';
+
+await runDevServer().catch(exitOnStartupError);
+process.exit();
