@@ -1,6 +1,7 @@
 import { createApp } from '../src/create-app.js';
 import { RedactingLogger } from '../src/logging/redacting.logger.js';
 import { startListening } from '../src/start-listening.js';
+import { acceptQueryAccessToken } from './browser-socket-auth.js';
 import { DEVELOPMENT_ENVIRONMENT, setEnvironmentDefaults } from './environment.js';
 import { startFakeModelServer } from './fake-model/fake-model-server.js';
 import { TestIdentityModule } from './test-identity.module.js';
@@ -15,7 +16,11 @@ export async function runDevServer(): Promise<void> {
   setEnvironmentDefaults({ ...DEVELOPMENT_ENVIRONMENT, SHUTDOWN_TIMEOUT_MS: '500' });
   const usesFakeModel = !process.env.AI_BASE_URL;
   if (usesFakeModel) {
-    await startFakeModels();
+    const fakeModel = await startFakeModelServer({
+      port: Number(process.env.FAKE_MODEL_PORT ?? 0),
+      chunkIntervalMs: FAKE_CHUNK_INTERVAL_MS,
+    });
+    Object.assign(process.env, fakeModel.environment);
   }
 
   const app = await createApp({
@@ -23,19 +28,13 @@ export async function runDevServer(): Promise<void> {
     logger: new RedactingLogger({ logLevels: ['warn', 'error', 'fatal'] }),
   });
   app.enableCors({ exposedHeaders: '*', maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  acceptQueryAccessToken(app.getHttpServer());
   console.log(`Norte API: ${await startListening(app)} (accepts test logins)`);
-  console.log(
-    usesFakeModel
-      ? 'Model: fake, with canned replies. Set AI_BASE_URL, AI_API_KEY and AI_MODEL for a real one.'
-      : `Model: ${process.env.AI_MODEL} at ${process.env.AI_BASE_URL}`,
-  );
+  console.log(`Model: ${process.env.AI_MODEL} at ${process.env.AI_BASE_URL}`);
+  if (usesFakeModel) {
+    console.log('Replies are canned. Set AI_BASE_URL, AI_API_KEY and AI_MODEL for a real model.');
+  }
 
   await stopSignal;
   await app.close();
-}
-
-async function startFakeModels(): Promise<void> {
-  const chunkIntervalMs = FAKE_CHUNK_INTERVAL_MS;
-  const { environment } = await startFakeModelServer({ chunkIntervalMs });
-  Object.assign(process.env, environment);
 }
