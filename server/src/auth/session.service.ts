@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../database/database.js';
 import { computeSha256 } from '../encryption/compute-sha256.js';
 import { ApiError } from '../errors/api-error.js';
@@ -14,7 +14,16 @@ export type Session = typeof sessions.$inferSelect;
 
 @Injectable()
 export class SessionService {
-  constructor(private readonly database: Database) {}
+  /** Prepared once, because every request runs it. */
+  private readonly sessionQuery;
+
+  constructor(private readonly database: Database) {
+    this.sessionQuery = database
+      .select()
+      .from(sessions)
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+      .prepare('find_session');
+  }
 
   /** Returns the session token. Only its hash is stored. */
   async createSession(userId: string): Promise<string> {
@@ -46,11 +55,8 @@ export class SessionService {
   }
 
   private async findActiveSession(token: string): Promise<Session | undefined> {
-    const [session] = await this.database
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.tokenHash, computeSha256(token)), gt(sessions.expiresAt, new Date())));
-    return session;
+    const [session] = await this.sessionQuery.execute({ tokenHash: computeSha256(token) });
+    return session && session.expiresAt > new Date() ? session : undefined;
   }
 
   private async renewSession(session: Session): Promise<void> {

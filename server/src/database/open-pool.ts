@@ -18,7 +18,13 @@ export async function openPool(config: DatabaseConfig): Promise<Pool> {
   });
   // A lost connection emits 'error' on the client, and also on the pool if the client was idle.
   // Either event ends the process unless it has a listener. The pool reconnects on demand.
-  pool.on('connect', (client) => client.on('error', (error) => logger.warn(error)));
+  pool.on('connect', (client) =>
+    client.on('error', (error) => {
+      if (!pool.ending) {
+        logger.warn(error);
+      }
+    }),
+  );
   pool.on('error', () => undefined);
 
   const client = await pool.connect().catch((error: Error) => {
