@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerResponse } from 'node:http';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { ChatCompletion, ChatCompletionChunk } from 'openai/resources/chat/completions';
 import type { FakeCompletion } from './fake-completion.js';
 
@@ -75,11 +75,12 @@ export async function streamCompletion(
       return;
     }
     writeChunk(outcome === 'refusal' ? { refusal: token } : { content: token });
-    await setTimeout(chunkIntervalMs);
+    await (chunkIntervalMs > 0 ? setTimeout(chunkIntervalMs) : setImmediate());
   }
 
   if (outcome === 'drop') {
-    response.destroy();
+    // Ends without a finish_reason, as when a proxy loses its upstream connection.
+    response.end();
   } else if (outcome !== 'stall') {
     writeChunk({}, outcome === 'refusal' ? 'stop' : outcome);
     response.end('data: [DONE]\n\n');

@@ -8,7 +8,7 @@ import { VendorError } from './vendor-error.js';
 
 export interface FakeCompletion {
   content: string;
-  /** `stall` keeps the connection open and `drop` destroys it, both before the reply is complete. */
+  /** `stall` keeps the connection open and `drop` closes it, both before the reply is complete. */
   outcome: 'stop' | 'length' | 'content_filter' | 'refusal' | 'stall' | 'drop';
 }
 

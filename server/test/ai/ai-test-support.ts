@@ -43,7 +43,7 @@ export function createUniqueText(text: string): string {
 
 /** Returns the model requests of one kind that contain `text`. A chat reply has no schema. */
 export function findModelRequests(
-  server: AiTestApp,
+  server: Pick<AiTestApp, 'fakeModel'>,
   kind: 'purpose' | 'goals' | 'safety_classification' | 'chat',
   text: string,
 ): RecordedRequest[] {
@@ -84,7 +84,7 @@ export function createChatRequest(overrides: Partial<ChatRequest> = {}): ChatReq
 }
 
 export async function* streamChatEvents(
-  server: Pick<AiTestApp, 'url' | 'user'>,
+  server: AiTestApp,
   request: ChatRequest,
 ): AsyncGenerator<ChatEvent, void> {
   const response = await fetch(`${server.url}/ai/chat`, {
