@@ -10,6 +10,7 @@ import { ApiExceptionFilter } from './errors/api-exception.filter.js';
 import { ValidationPipe } from './errors/validation.pipe.js';
 import { HealthModule } from './health/health.module.js';
 import { PhotosModule } from './photos/photos.module.js';
+import { JsonBodyGuard } from './rate-limit/json-body.guard.js';
 import { RateLimitGuard } from './rate-limit/rate-limit.guard.js';
 import { RateLimitModule } from './rate-limit/rate-limit.module.js';
 import { SyncModule } from './sync/sync.module.js';
@@ -30,9 +31,10 @@ import { VoiceModule } from './voice/voice.module.js';
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
     { provide: APP_PIPE, useValue: new ValidationPipe() },
-    // Guards run in this order; the rate limit needs the authenticated user.
+    // Guards run in this order; the limits depend on the authenticated user.
     { provide: APP_GUARD, useExisting: AuthGuard },
     { provide: APP_GUARD, useExisting: RateLimitGuard },
+    { provide: APP_GUARD, useClass: JsonBodyGuard },
   ],
 })
 export class AppModule {

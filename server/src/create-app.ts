@@ -9,8 +9,6 @@ import type { IdentityModule } from './auth/auth.module.js';
 import { httpConfig, type HttpConfig } from './config/http.config.js';
 import { VoiceSocketAdapter } from './voice/voice-socket.adapter.js';
 
-const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
-
 interface AppOptions {
   identityModule: IdentityModule;
   logger: LoggerService;
@@ -25,13 +23,13 @@ export async function createApp({
     // The entry point reports a start-up failure once, so Nest must neither log it nor exit.
     logger: false,
     abortOnError: false,
+    // JsonBodyGuard parses bodies.
     bodyParser: false,
   });
   app.useLogger(logger);
   app.set('trust proxy', app.get<HttpConfig>(httpConfig.KEY).trustedProxyCount);
   app.set('etag', false);
   app.use(helmet(), disableCaching, compression({ filter: shouldCompress }));
-  app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
   app.useWebSocketAdapter(new VoiceSocketAdapter(app));
   return app;
 }

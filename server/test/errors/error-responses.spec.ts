@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import request from 'supertest';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startTestApp, type TestApp } from '../support/test-app.js';
+import { signInTestUser } from '../support/test-user.js';
 
 let server: TestApp;
 
@@ -36,10 +37,24 @@ it.each([
   expect(await postSession(body)).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
 });
 
-it('answers a JSON body above 4 MB with payload_too_large', async () => {
-  const response = await postSession({ identityToken: 'a'.repeat(4 * 1024 * 1024) });
+it("answers a user's JSON body above 4 MB with payload_too_large", async () => {
+  const user = await signInTestUser(server);
+
+  const response = await user.agent.post('/sync/push').send({ text: 'a'.repeat(4 * 1024 * 1024) });
 
   expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+});
+
+it('answers an anonymous JSON body above 16 KB with payload_too_large', async () => {
+  const response = await postSession({ identityToken: 'a'.repeat(16 * 1024) });
+
+  expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+});
+
+it('checks the bearer token before it parses the body', async () => {
+  const response = await request(server.url).post('/sync/push').type('json').send('{');
+
+  expect(response.status).toBe(401);
 });
 
 it('answers a database failure without its details', async ({ onTestFinished }) => {
