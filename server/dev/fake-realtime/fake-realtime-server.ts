@@ -53,9 +53,8 @@ function serveConnection(
   chunkIntervalMs: number,
 ): void {
   let session: FakeRealtimeSession | null = null;
-  socket.on('error', () => socket.terminate());
-  socket.on('close', () => session && sessions.delete(session));
-  socket.on('message', (frame: Buffer, isBinary) => {
+
+  function handleFrame(frame: Buffer, isBinary: boolean): void {
     if (isBinary) return sendErrorEvent(socket, 'invalid_json');
     const { data: event, error } = clientEventSchema.safeParse(JSON.parse(frame.toString()));
     if (error) return sendErrorEvent(socket, 'invalid_value', error.issues[0]?.path.join('.'));
@@ -64,6 +63,16 @@ function serveConnection(
     session = new FakeRealtimeSession(socket, event.session, chunkIntervalMs);
     sessions.add(session);
     sendServerEvent(socket, { type: 'session.updated', session: event.session });
+  }
+
+  socket.on('error', () => socket.terminate());
+  socket.on('close', () => session && sessions.delete(session));
+  socket.on('message', (frame: Buffer, isBinary) => {
+    try {
+      handleFrame(frame, isBinary);
+    } catch {
+      sendErrorEvent(socket, 'invalid_event');
+    }
   });
   sendServerEvent(socket, { type: 'session.created', session: { type: 'realtime' } });
 }

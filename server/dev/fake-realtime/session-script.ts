@@ -32,6 +32,7 @@ export class SessionScript {
     if (this.hasMarker('crisis')) return DIALOGUES[this.prompt.locale].crisisText;
     if (this.hasMarker('block')) return `${userText} [fake:block]`;
     if (this.hasMarker('classifierError')) return `${userText} [fake:classifier-error]`;
+    if (this.hasMarker('summaryError')) return `${userText} [fake:error]`;
     return userText;
   }
 

@@ -16,6 +16,7 @@ export const VOICE_MARKERS = {
   crisis: '[fake:voice-crisis]',
   block: '[fake:voice-block]',
   classifierError: '[fake:voice-classifier-error]',
+  summaryError: '[fake:voice-summary-error]',
   transcriptionError: '[fake:voice-transcription-error]',
   noTranscript: '[fake:voice-no-transcript]',
   contentFilter: '[fake:voice-content-filter]',

@@ -1,8 +1,9 @@
-import type { BeforeApplicationShutdown } from '@nestjs/common';
+import { type BeforeApplicationShutdown, Inject } from '@nestjs/common';
 import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import type { WebSocket } from 'ws';
 import { AiQuotaService } from '../ai/ai-quota.service.js';
 import { SafetyService } from '../ai/safety/safety.service.js';
+import { httpConfig, type HttpConfig } from '../config/http.config.js';
 import { VoiceLeaseService } from './leases/voice-lease.service.js';
 import { RealtimeClient } from './realtime/realtime.client.js';
 import { VoiceSession, type VoiceSessionServices } from './session/voice-session.js';
@@ -20,6 +21,7 @@ export class VoiceGateway implements OnGatewayConnection, BeforeApplicationShutd
   private isShuttingDown = false;
 
   constructor(
+    @Inject(httpConfig.KEY) private readonly config: HttpConfig,
     realtime: RealtimeClient,
     leases: VoiceLeaseService,
     quota: AiQuotaService,
@@ -41,6 +43,11 @@ export class VoiceGateway implements OnGatewayConnection, BeforeApplicationShutd
     this.isShuttingDown = true;
     const sessions = [...this.sessions];
     for (const session of sessions) session.end('server_shutdown');
+    const timer = setTimeout(
+      () => sessions.forEach((session) => session.close()),
+      this.config.shutdownTimeoutMs,
+    );
     await Promise.all(sessions.map((session) => session.disposed));
+    clearTimeout(timer);
   }
 }

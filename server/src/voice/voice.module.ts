@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
 import { AiModule } from '../ai/ai.module.js';
+import { httpConfig } from '../config/http.config.js';
 import { VoiceLeaseService } from './leases/voice-lease.service.js';
 import { PersonaSampleService } from './personas/persona-sample.service.js';
 import { PersonasController } from './personas/personas.controller.js';
@@ -11,7 +12,7 @@ import { voiceConfig } from './voice.config.js';
 import { VoiceGateway } from './voice.gateway.js';
 
 @Module({
-  imports: [AiModule, ConfigModule.forFeature(voiceConfig)],
+  imports: [AiModule, ConfigModule.forFeature(httpConfig), ConfigModule.forFeature(voiceConfig)],
   controllers: [PersonasController],
   providers: [
     PersonaSampleService,

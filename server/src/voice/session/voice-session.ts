@@ -26,7 +26,6 @@ export class VoiceSession {
   readonly disposed: Promise<void>;
   private readonly logger = new Logger(VoiceSession.name);
   private readonly client: ClientConnection;
-  /** Every exit aborts this controller, which runs `dispose` once. */
   private readonly abortController = new AbortController();
   private readonly timers: NodeJS.Timeout[];
   private lease: Promise<VoiceLease> | null = null;
@@ -50,7 +49,7 @@ export class VoiceSession {
     this.disposed = new Promise((resolve) => {
       this.abortController.signal.addEventListener('abort', () => resolve(this.dispose()));
     });
-    void this.client.closed.then(() => this.abortController.abort());
+    void this.client.closed.then(() => this.close());
   }
 
   /** Ends the conversation in order: last transcripts, summary, close. */
@@ -59,6 +58,11 @@ export class VoiceSession {
     this.isEnding = true;
     this.client.sendEvent({ type: 'ended', reason });
     this.closeWithSummary().catch(this.handleError);
+  }
+
+  /** Closes both sockets and releases the lease at once. Every exit leads here. */
+  close(): void {
+    this.abortController.abort();
   }
 
   private handleClientEvent(event: VoiceClientEvent): void {
@@ -129,7 +133,7 @@ export class VoiceSession {
 
   private sendHeartbeat(): void {
     this.relay?.pingModel();
-    if (!this.client.isResponsive) return this.abortController.abort();
+    if (!this.client.isResponsive) return this.close();
     this.client.sendPing();
     // React Native answers ping frames natively and hides them from the app.
     this.client.sendEvent({ type: 'heartbeat' });
@@ -138,7 +142,7 @@ export class VoiceSession {
   private async closeWithSummary(): Promise<void> {
     const text = await this.relay?.end(this.abortController.signal);
     this.client.sendEvent({ type: 'summary', text: text ?? null });
-    this.abortController.abort();
+    this.close();
   }
 
   private readonly handleError = (cause: unknown): void => {
@@ -146,7 +150,7 @@ export class VoiceSession {
     const error = convertToApiError(cause);
     if (error.status >= HttpStatus.INTERNAL_SERVER_ERROR) this.logger.error(error);
     this.client.sendEvent({ type: 'error', ...error.toResponse() });
-    this.abortController.abort();
+    this.close();
   };
 
   private async dispose(): Promise<void> {
