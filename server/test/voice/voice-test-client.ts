@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { vi } from 'vitest';
 import { type ClientOptions, WebSocket } from 'ws';
@@ -17,10 +18,11 @@ type EventOfType<Type extends EventType> = Extract<VoiceServerEvent, { type: Typ
 
 /** The app's side of the protocol. It validates every event against the published schema. */
 export class VoiceTestClient {
+  readonly id = randomUUID();
   readonly socket: WebSocket;
   readonly closed: Promise<number>;
   readonly events: VoiceServerEvent[] = [];
-  /** Event types in order of arrival, with one `audio` entry for each run of binary frames. */
+  /** Control event types in order of arrival, with one `audio` entry for each run of binary frames. */
   readonly frameTypes: (EventType | 'audio')[] = [];
   receivedAudioMs = 0;
   private readonly returnedEvents = new Set<VoiceServerEvent>();
@@ -75,6 +77,21 @@ export class VoiceTestClient {
       this.returnedEvents.add(event);
       return event;
     }, POLL_OPTIONS);
+  }
+
+  /** Waits until the socket has closed, and returns the code of the error that preceded it. */
+  async waitForErrorCode() {
+    await this.closed;
+    return this.listEvents('error')[0]?.code;
+  }
+
+  /** Sends the first user speech without trailing silence, and waits until it is detected. */
+  async startUserTurn() {
+    this.sendSpeech();
+    await vi.waitUntil(
+      () => this.listEvents('partial').some(({ role }) => role === 'user'),
+      POLL_OPTIONS,
+    );
   }
 
   async playCoachTurn() {
