@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { and, eq, lte, notInArray, sql } from 'drizzle-orm';
+import { replyReports } from '../ai/reports/reply-reports.table.js';
 import { users } from '../auth/users.table.js';
 import type { Transaction } from '../database/database.js';
 import { photos } from '../photos/photos.table.js';
 import { syncRecords } from '../sync/sync-records.table.js';
 import { syncStates } from '../sync/sync-states.table.js';
 
-const USER_DATA_TABLES = [syncRecords, photos, syncStates];
+const USER_DATA_TABLES = [syncRecords, photos, syncStates, replyReports];
 
 @Injectable()
 export class AccountRepository {

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { EncryptionService } from '../encryption/encryption.service.js';
+import { appendJsonProperty } from './append-json-property.js';
 import type { SyncRecordRow } from './sync-records.table.js';
 import type { SyncRecord } from './sync.schemas.js';
 
@@ -30,12 +31,13 @@ export class RecordCodecService {
     return { userId, type, id, updatedAt, version, sizeBytes, encryptedPayload };
   }
 
-  decodeRecord(row: SyncRecordRow): SyncRecord {
+  /** Returns the JSON text of a `SyncRecord`. The stored payload is spliced in without parsing. */
+  decodeRecordJson(row: SyncRecordRow): string {
     const { userId, type, id, updatedAt, version, encryptedPayload } = row;
-    const json =
-      encryptedPayload &&
-      this.encryptionService.decrypt(encryptedPayload, getAssociatedData(userId, row));
-    return { type, id, updatedAt, version, payload: json && JSON.parse(json.toString()) };
+    const payloadJson = encryptedPayload
+      ? this.encryptionService.decrypt(encryptedPayload, getAssociatedData(userId, row)).toString()
+      : 'null';
+    return appendJsonProperty({ type, id, updatedAt, version }, 'payload', payloadJson);
   }
 }
 

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Header, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUserId } from '../auth/auth.decorators.js';
 import {
@@ -6,7 +6,6 @@ import {
   pushRequestSchema,
   pushResponseSchema,
   syncQuerySchema,
-  type PullResponse,
   type PushRequest,
   type PushResponse,
   type SyncQuery,
@@ -29,11 +28,12 @@ export class SyncController {
   }
 
   @Get('pull')
+  @Header('Content-Type', 'application/json')
   @ApiOkResponse({ standardSchema: pullResponseSchema })
   pullRecords(
     @CurrentUserId() userId: string,
     @Query({ schema: syncQuerySchema }) query: SyncQuery,
-  ): Promise<PullResponse> {
+  ): Promise<string> {
     return this.syncService.pullRecords(userId, query);
   }
 }

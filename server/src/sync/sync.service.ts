@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
+import { appendJsonProperty } from './append-json-property.js';
 import { formatChangeTag, parseChangeTag } from './change-tag.js';
 import { RecordCodecService } from './record-codec.service.js';
 import { RecordWriterService } from './record-writer.service.js';
@@ -37,20 +38,22 @@ export class SyncService {
     });
   }
 
-  pullRecords(userId: string, query: SyncQuery): Promise<PullResponse> {
+  /** Returns the JSON text of a `PullResponse`. */
+  pullRecords(userId: string, query: SyncQuery): Promise<string> {
     return this.runOperation(userId, query, async (transaction, state, since) => {
       const rows = await this.recordsRepository.findPage(transaction, userId, since);
       const changeNumber = rows.at(-1)?.changeNumber ?? state.lastChangeNumber;
-      return {
-        records: rows.map((row) => this.recordCodecService.decodeRecord(row)),
+      const position: Omit<PullResponse, 'records'> = {
         tag: formatChangeTag({ epoch: state.epoch, changeNumber }),
         remainingChangeCount: state.lastChangeNumber - changeNumber,
       };
+      const records = rows.map((row) => this.recordCodecService.decodeRecordJson(row));
+      return appendJsonProperty(position, 'records', `[${records.join(',')}]`);
     });
   }
 
   /** Runs `operation` under the user's lock, or throws `sync_epoch_changed` for an obsolete tag. */
-  private async runOperation<T extends object>(
+  private async runOperation<T>(
     userId: string,
     query: SyncQuery,
     operation: SyncOperation<T>,
@@ -70,7 +73,7 @@ export class SyncService {
       }
       return operation(transaction, state, changeNumber);
     });
-    if (!result) {
+    if (result === null) {
       throw new ApiError('sync_epoch_changed', 'since is obsolete. Sync again without it.');
     }
     return result;

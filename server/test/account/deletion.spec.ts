@@ -47,6 +47,7 @@ async function findUserTables() {
 describe('DELETE /me/data', () => {
   it('leaves only the account and its credentials in the database', async () => {
     await createUploadedPhoto(user);
+    await user.agent.post('/ai/reports').send({ text: 'A reported reply' }).expect(204);
 
     await user.agent.delete('/me/data').expect(200);
 
