@@ -1,0 +1,3 @@
+export type ArchiveServices = object;
+
+export const archiveServices: ArchiveServices = {};

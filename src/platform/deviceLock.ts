@@ -1,0 +1,3 @@
+export type DeviceLock = object;
+
+export const deviceLock: DeviceLock = {};

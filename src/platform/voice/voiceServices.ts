@@ -1,0 +1,3 @@
+export type VoiceServices = object;
+
+export const voiceServices: VoiceServices = {};
