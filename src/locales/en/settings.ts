@@ -1,0 +1,22 @@
+export const settings = {
+  title: 'Settings',
+  groups: {
+    preferences: 'Preferences',
+    privacy: 'Privacy and data',
+    support: 'Support',
+    account: 'Account',
+  },
+  appearance: 'Appearance',
+  appearanceOptions: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  languageOptions: { system: 'System', en: 'English', es: 'Español' },
+  haptics: 'Haptics',
+  aiCoach: 'AI coach',
+  coachContext: 'What the coach sees',
+  archive: 'Export and import',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your journal stays on this device and opens again when you sign back in.',
+  deleteData: 'Delete all my data',
+  deleteAccount: 'Delete account',
+};

@@ -1,0 +1,31 @@
+export const errors = {
+  title: 'Algo salió mal',
+  crashMessage: 'Norte tuvo un problema. Lo que guardaste sigue en este dispositivo.',
+  unknown: 'No funcionó. Inténtalo de nuevo.',
+  disk_full: 'Tu dispositivo se quedó sin espacio. Libera un poco e inténtalo de nuevo.',
+  network_error:
+    'Norte no logra conectar con su servidor. Revisa tu conexión e inténtalo de nuevo.',
+  timeout: 'Tardó demasiado. Revisa tu conexión e inténtalo de nuevo.',
+  consent_required: 'El coach de IA está desactivado. Puedes activarlo en Ajustes.',
+  invalid_request: 'El servidor no pudo aceptarlo. Comprueba que Norte esté al día.',
+  unauthorized: 'Tu sesión terminó. Vuelve a iniciarla.',
+  not_found: 'Eso ya no está disponible.',
+  payload_too_large: 'Es demasiado grande para enviarlo.',
+  rate_limited: 'Fueron muchas cosas a la vez. Espera un minuto e inténtalo de nuevo.',
+  internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
+  service_unavailable: 'El servidor de Norte no está disponible. Inténtalo en un momento.',
+  invalid_identity_token: 'No pudimos verificar tu cuenta. Inténtalo de nuevo.',
+  identity_provider_unavailable:
+    'El servicio de inicio de sesión no responde. Inténtalo en un momento.',
+  ai_timeout: 'El coach tardó demasiado en responder. Inténtalo de nuevo.',
+  ai_unavailable: 'El coach no está disponible ahora. Inténtalo en un momento.',
+  ai_invalid_output: 'La respuesta del coach llegó incompleta. Inténtalo de nuevo.',
+  ai_quota_exceeded: 'Llegaste al límite de coaching de hoy. Vuelve mañana.',
+  data_deleted: 'Tus datos se eliminaron desde otro dispositivo.',
+  sync_epoch_changed: 'La sincronización debe empezar de nuevo. No se perdió nada.',
+  storage_quota_exceeded:
+    'Tu espacio en la nube está lleno. Elimina algunas fotos para seguir sincronizando.',
+  invalid_photo: 'No se pudo leer esa foto.',
+  voice_unavailable: 'El coach de voz no está disponible ahora. Puedes seguir usando el chat.',
+  voice_session_limit: 'Ya tienes dos conversaciones abiertas. Termina una e inténtalo de nuevo.',
+};

@@ -1,0 +1,6 @@
+export const home = {
+  greetings: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
+  newEntry: 'Nueva entrada',
+  talkToCoach: 'Hablar con tu coach',
+  chat: 'Chat',
+};
