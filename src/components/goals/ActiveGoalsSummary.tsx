@@ -1,0 +1,3 @@
+export function ActiveGoalsSummary(): null {
+  return null;
+}

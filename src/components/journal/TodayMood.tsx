@@ -1,0 +1,3 @@
+export function TodayMood(): null {
+  return null;
+}

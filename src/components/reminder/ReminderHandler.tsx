@@ -1,0 +1,3 @@
+export function ReminderHandler(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EntryRevisionsNotice(_props: { entryId: string }): null {
+  return null;
+}

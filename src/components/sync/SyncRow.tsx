@@ -1,0 +1,3 @@
+export function SyncRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefaultPersonaRow(): null {
+  return null;
+}

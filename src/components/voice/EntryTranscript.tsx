@@ -1,0 +1,3 @@
+export function EntryTranscript(_props: { voiceSessionId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnsavedConversationCard(): null {
+  return null;
+}

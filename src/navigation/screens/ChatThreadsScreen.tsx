@@ -1,0 +1,3 @@
+export function ChatThreadsScreen(): null {
+  return null;
+}

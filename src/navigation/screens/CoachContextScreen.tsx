@@ -1,0 +1,3 @@
+export function CoachContextScreen(): null {
+  return null;
+}

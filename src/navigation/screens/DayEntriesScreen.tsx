@@ -1,0 +1,3 @@
+export function DayEntriesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteDataScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmotionalHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EntryEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EntryRevisionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GoalScreen(): null {
+  return null;
+}

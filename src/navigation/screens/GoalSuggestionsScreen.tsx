@@ -1,0 +1,3 @@
+export function GoalSuggestionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JournalScreen(): null {
+  return null;
+}

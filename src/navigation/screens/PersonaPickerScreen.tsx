@@ -1,0 +1,3 @@
+export function PersonaPickerScreen(): null {
+  return null;
+}

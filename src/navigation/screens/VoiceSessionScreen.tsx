@@ -1,0 +1,3 @@
+export function VoiceSessionScreen(): null {
+  return null;
+}
