@@ -1,0 +1,3 @@
+import type { ArchiveServices } from '@/platform/archive';
+
+export const browserArchiveServices: ArchiveServices = {};

@@ -1,0 +1,3 @@
+import type { DeviceLock } from '@/platform/deviceLock';
+
+export const browserDeviceLock: DeviceLock = {};

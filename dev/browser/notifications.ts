@@ -1,0 +1,3 @@
+import type { Notifications } from '@/platform/notifications';
+
+export const browserNotifications: Notifications = {};

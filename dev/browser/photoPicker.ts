@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '@/platform/photoPicker';
+
+export const browserPhotoPicker: PhotoPicker = {};

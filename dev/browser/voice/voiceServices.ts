@@ -1,0 +1,3 @@
+import type { VoiceServices } from '@/platform/voice/voiceServices';
+
+export const browserVoiceServices: VoiceServices = {};
