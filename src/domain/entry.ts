@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { baseRecordSchema, recordIdSchema, timestampSchema } from './baseRecord';
-import { LIFE_AREAS } from './lifeArea';
-import { MOODS } from './mood';
+import { LIFE_AREAS, type LifeArea } from './lifeArea';
+import { MOODS, type Mood } from './mood';
 import { truncateText } from './text';
 
 export const ENTRY_TITLE_MAX_LENGTH = 80;
@@ -36,6 +36,18 @@ export const entryRevisionSchema = baseRecordSchema.extend({
 
 export type Entry = z.infer<typeof entrySchema>;
 export type EntryRevision = z.infer<typeof entryRevisionSchema>;
+
+/** What a list shows of an entry. `body` may hold only the start of the text. */
+export type EntrySummary = Omit<Entry, 'voiceSessionId' | 'createdAt' | 'updatedAt'>;
+
+export interface EntryFilter {
+  area?: LifeArea;
+  mood?: Mood;
+  /** A calendar day, `YYYY-MM-DD`. */
+  day?: string;
+  /** Every word must occur in the title or the body. Case and accents are ignored. */
+  searchText?: string;
+}
 
 /** A one-line name for links to the entry: its title, or the start of its body. */
 export function getEntryLabel({ title, body }: Pick<Entry, 'title' | 'body'>): string {

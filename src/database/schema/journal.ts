@@ -23,7 +23,13 @@ export const entries = sqliteTable(
     body: text('body').notNull(),
     searchText: text('search_text').notNull(),
   },
-  (table) => [index('entries_by_date').on(table.entryDate, table.id)],
+  // One index for each combination of filters, so that a page never scans rows that it skips.
+  ({ area, mood, entryDate, id }) => [
+    index('entries_by_date').on(entryDate, id),
+    index('entries_by_area').on(area, entryDate, id),
+    index('entries_by_mood').on(mood, entryDate, id),
+    index('entries_by_area_and_mood').on(area, mood, entryDate, id),
+  ],
 );
 
 export function deriveEntryColumns(entry: Entry): { searchText: string } {
