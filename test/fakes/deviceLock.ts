@@ -1,3 +1,7 @@
 export function createFakeDeviceLock() {
-  return {};
+  return {
+    authenticateOwner: jest.fn().mockResolvedValue('authenticated'),
+    isSuspended: jest.fn().mockReturnValue(false),
+    setAppSwitcherProtection: jest.fn().mockResolvedValue(undefined),
+  };
 }
