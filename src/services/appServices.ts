@@ -5,6 +5,8 @@ import { resolveLocale, type Settings } from '@/domain/profile';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { createAuthStore, type AuthState } from '@/stores/authStore';
 import { createDeviceStore, type DeviceState } from '@/stores/deviceStore';
+import { createLockStore, type LockState } from '@/stores/lockStore';
+import { createReminderStore, type ReminderState } from '@/stores/reminderStore';
 import { createSettingsStore } from '@/stores/settingsStore';
 import { createToastStore, type ToastState } from '@/stores/toastStore';
 
@@ -16,6 +18,8 @@ export interface AppServices {
   translations: i18n;
   authStore: StoreApi<AuthState>;
   deviceStore: StoreApi<DeviceState>;
+  lockStore: StoreApi<LockState>;
+  reminderStore: StoreApi<ReminderState>;
   settingsStore: StoreApi<Settings>;
   toastStore: StoreApi<ToastState>;
   /** By user id. A database stays open after sign-out, so that writes in progress complete. */
@@ -48,6 +52,8 @@ export async function createAppServices(
     translations,
     authStore,
     deviceStore,
+    lockStore: await createLockStore(platform),
+    reminderStore: await createReminderStore(platform, translations, authStore),
     settingsStore,
     toastStore: createToastStore(),
     openStorages: new Map(),
