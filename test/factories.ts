@@ -6,6 +6,8 @@ import { SINGLETON_RECORD_ID } from '@/domain/baseRecord';
 import { toCalendarDay, toEntryDate } from '@/domain/dates';
 import type { RecordByType, RecordType } from '@/domain/records';
 
+import { en as sampleText } from '../dev/demo/en';
+
 function createFactory<Type extends RecordType>(
   getDefaults: () => Omit<RecordByType[Type], 'id' | 'updatedAt'>,
 ) {
@@ -20,11 +22,7 @@ function createFactory<Type extends RecordType>(
 
 export const createOnboardingAnswers = createFactory<'onboardingAnswers'>(() => ({
   id: SINGLETON_RECORD_ID,
-  passions: 'I love woodworking and teaching. Hours vanish when I am in the workshop.',
-  talents:
-    'I can explain tangled things so they feel simple. People relax when I walk them through it.',
-  values: 'I value patience and honesty. I would rather do it slowly and well.',
-  vision: 'I want to run a small workshop where beginners feel welcome.',
+  ...sampleText.answers,
   tags: ['teaching', 'building'],
   completed: true,
 }));
@@ -32,14 +30,7 @@ export const createOnboardingAnswers = createFactory<'onboardingAnswers'>(() => 
 export const createPurpose = createFactory<'purpose'>(() => ({
   version: 1,
   statement: 'To help people feel capable, by teaching with warmth and making things that last.',
-  analysis: {
-    positiveEmotion:
-      'You light up when something clicks for someone else. Plan for more of those moments.',
-    engagement: 'Hours vanish in the workshop. Keep one evening a week for it.',
-    relationships: 'You show love by teaching. Invite someone to build with you.',
-    meaning: 'You want your work to outlast you. Write down who it is for.',
-    accomplishment: 'You finish what you start. Choose one small piece for this month.',
-  },
+  analysis: sampleText.analysis,
   sourceEntryIds: [],
   createdAt: Date.now(),
 }));
@@ -72,11 +63,7 @@ export const createPhoto = createFactory<'photo'>(() => ({
 }));
 
 export const createGoal = createFactory<'goal'>(() => ({
-  title: 'Teach a free woodworking class',
-  specific: 'Run a two-hour beginner class at the library.',
-  measurable: 'Six people leave with a finished box.',
-  achievable: 'You have the tools and a lesson outline.',
-  relevant: 'It puts teaching and making in one room.',
+  ...sampleText.goals.teaching,
   timeBound: toCalendarDay(dayjs().add(23, 'day')),
   progress: 0,
   status: 'active',

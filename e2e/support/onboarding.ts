@@ -1,17 +1,10 @@
 import { ONBOARDING_QUESTIONS, type OnboardingQuestion } from '@/domain/onboarding';
-import { createOnboardingAnswers } from '@test/factories';
 
+import { en } from '../../dev/demo/en';
+import { es } from '../../dev/demo/es';
 import type { AppDriver } from './AppDriver';
 
-export const ANSWERS_BY_LOCALE = {
-  en: createOnboardingAnswers(),
-  es: createOnboardingAnswers({
-    passions: 'Me encanta trabajar la madera y enseñar. En el taller se me van las horas.',
-    talents: 'Sé explicar lo enredado de forma sencilla. La gente se relaja cuando la acompaño.',
-    values: 'Valoro la paciencia y la honestidad. Prefiero hacerlo despacio y bien.',
-    vision: 'Quiero abrir un taller pequeño donde cualquiera pueda empezar.',
-  }),
-};
+export const ANSWERS_BY_LOCALE = { en: en.answers, es: es.answers };
 
 export async function answerQuestions(
   app: AppDriver,
