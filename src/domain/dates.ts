@@ -16,6 +16,10 @@ export function countDaysBetween(startDay: string, endDay: string): number {
   return dayjs.utc(endDay).diff(dayjs.utc(startDay), 'day');
 }
 
+export function addDays(day: string, dayCount: number): string {
+  return toCalendarDay(dayjs.utc(day).add(dayCount, 'day'));
+}
+
 /**
  * Returns local date, time and UTC offset, such as `2026-03-10T23:30:00-06:00`. Entries sort and
  * group by this text, so a change of time zone never moves one to another day.

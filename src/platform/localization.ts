@@ -5,13 +5,18 @@ export interface DeviceLocale {
   languages: string[];
   regionCode: string | null;
   uses24HourClock: boolean;
+  /** 0 for Sunday, 1 for Monday. */
+  firstWeekday: number;
 }
 
 export function getDeviceLocale(): DeviceLocale {
   const locales = getLocales();
+  const [calendar] = getCalendars();
   return {
     languages: locales.flatMap((locale) => locale.languageCode ?? []),
     regionCode: locales[0].regionCode,
-    uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+    uses24HourClock: calendar.uses24hourClock ?? false,
+    // expo-localization counts from 1.
+    firstWeekday: (calendar.firstWeekday ?? 1) - 1,
   };
 }

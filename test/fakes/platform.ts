@@ -59,7 +59,12 @@ export function createFakePlatform() {
     createId: () => randomUUID(),
     getDeviceLocale: jest
       .fn()
-      .mockReturnValue({ languages: ['en'], regionCode: 'US', uses24HourClock: false }),
+      .mockReturnValue({
+        languages: ['en'],
+        regionCode: 'US',
+        uses24HourClock: false,
+        firstWeekday: 0,
+      }),
     hideSplashScreen: jest.fn(),
     openAppSettings: createAsyncSpy(),
     openDirectory: (location, name) => getDirectory(`${location}/${name}`),
