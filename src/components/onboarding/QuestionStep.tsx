@@ -60,7 +60,14 @@ export function QuestionStep({
       footer={
         <ButtonRow
           secondary={
-            onBack && <Button variant="secondary" label={t('common.back')} onPress={onBack} />
+            onBack && (
+              <Button
+                variant="secondary"
+                label={t('common.back')}
+                accessibilityLabel={t('onboarding.previousQuestion')}
+                onPress={onBack}
+              />
+            )
           }
           primary={<Button label={nextLabel} onPress={submitAnswer} />}
         />

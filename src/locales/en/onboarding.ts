@@ -1,6 +1,7 @@
 export const onboarding = {
   stepTitle: 'Step {{step}} of {{stepCount}}',
   next: 'Next',
+  previousQuestion: 'Back to the previous question',
   questions: {
     passions: {
       name: 'Passions',

@@ -1,6 +1,7 @@
 export const onboarding = {
   stepTitle: 'Paso {{step}} de {{stepCount}}',
   next: 'Siguiente',
+  previousQuestion: 'Atrás, a la pregunta anterior',
   questions: {
     passions: {
       name: 'Pasiones',
