@@ -32,6 +32,10 @@ export class ModelTimeout {
     if (this.controller.signal.aborted) {
       return new ApiError('ai_timeout', `The model did not respond within ${this.timeoutMs} ms.`);
     }
+    if (this.signal.aborted) {
+      // A client error, like HTTP 499, so that a disconnect is not logged as a model failure.
+      return new ApiError('invalid_request', 'The caller cancelled the model request.');
+    }
     return error instanceof ApiError
       ? error
       : new ApiError('ai_unavailable', 'The model request failed.', { cause: error });
