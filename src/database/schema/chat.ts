@@ -22,5 +22,8 @@ export const chatMessages = sqliteTable(
     sources: text('sources', { mode: 'json' }).$type<ChatMessage['sources']>().notNull(),
     createdAt: integer('created_at').notNull(),
   },
-  (table) => [index('chat_messages_by_thread').on(table.threadId, table.createdAt, table.id)],
+  (table) => [
+    index('chat_messages_by_thread').on(table.threadId, table.createdAt, table.id),
+    index('chat_messages_by_state').on(table.state),
+  ],
 );

@@ -1,3 +1,10 @@
+import { deleteOrphanedMessages, failPendingReplies } from '@/database/repositories/chatRepository';
+
 import type { AccountStorage } from '../account/accountStorage';
 
-export async function recoverChat(_storage: AccountStorage): Promise<void> {}
+export function recoverChat({ database }: Pick<AccountStorage, 'database'>): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await deleteOrphanedMessages(transaction);
+    await failPendingReplies(transaction);
+  });
+}

@@ -1,0 +1,1 @@
+CREATE INDEX `chat_messages_by_state` ON `chat_messages` (`state`);
