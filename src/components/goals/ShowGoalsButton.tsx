@@ -1,0 +1,17 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+
+/** Closes the screens above the tabs and selects the Goals tab. */
+export function ShowGoalsButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('goals.showGoals')}
+      onPress={() => navigation.dispatch(StackActions.popTo('Main', { screen: 'Goals' }))}
+    />
+  );
+}
