@@ -1,3 +1,50 @@
-export function EntryTranscript(_props: { voiceSessionId: string }): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Touchable } from '@/components/ui';
+import { useRecord } from '@/hooks/useRecord';
+import { space } from '@/theme';
+
+import { SessionHeading } from './SessionHeading';
+import { TranscriptLine } from './TranscriptLine';
+
+/** The complete conversation. The entry's own text can be edited, and is cut at its limit. */
+export function EntryTranscript({
+  voiceSessionId,
+}: {
+  voiceSessionId: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: session } = useRecord('voiceSession', voiceSessionId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!session) return null;
+
+  return (
+    <Card style={styles.list}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <SessionHeading
+          session={session}
+          title={t('voice.fullTranscript')}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        />
+      </Touchable>
+      {isExpanded && (
+        <View role="list" aria-label={t('voice.transcript')} style={styles.list}>
+          {session.transcript.map((turn, index) => (
+            <TranscriptLine
+              key={index}
+              personaId={session.personaId}
+              turn={turn}
+              color={turn.role === 'user' ? 'text' : 'textMuted'}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: space[4] },
+});

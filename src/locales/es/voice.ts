@@ -1,1 +1,132 @@
-export const voice = {};
+export const voice = {
+  defaultCoach: 'Coach habitual',
+  aiCoach: 'Coach de IA',
+  you: 'Tú',
+  transcript: 'Transcripción',
+  duration_one: '{{count}} minuto con {{name}}',
+  duration_other: '{{count}} minutos con {{name}}',
+  personas: {
+    alma: {
+      tone: 'Calidez y cuidado',
+      sample: 'Hola, soy Alma. Traigas lo que traigas hoy, aquí tiene su lugar.',
+    },
+    mateo: {
+      tone: 'Calma y equilibrio',
+      sample: 'Soy Mateo. Respiremos hondo y empecemos desde donde estás.',
+    },
+    sol: {
+      tone: 'Alegría y energía',
+      sample: '¡Hola, soy Sol! Cuéntame algo que te haya salido bien y tomemos impulso.',
+    },
+    leo: {
+      tone: 'Franqueza y desafío',
+      sample: 'Soy Leo. Vamos al grano: ¿qué llevas tiempo posponiendo?',
+    },
+    vera: {
+      tone: 'Sabiduría y reflexión',
+      sample: 'Soy Vera. Tomemos distancia para ver qué puede enseñarte este momento.',
+    },
+    nico: {
+      tone: 'Juego y curiosidad',
+      sample: '¡Hola, soy Nico! ¿Qué probarías si solo fuera un experimento?',
+    },
+    iris: {
+      tone: 'Claridad y acción',
+      sample: 'Soy Iris. Dime qué tienes entre manos y buscamos el siguiente paso.',
+    },
+    hugo: {
+      tone: 'Suavidad, sin prisa',
+      sample: 'Soy Hugo. No hay ninguna prisa. Tómate tu tiempo, te escucho.',
+    },
+  },
+  picker: {
+    title: 'Elige tu coach',
+    start: 'Hablar con {{name}}',
+    quote: '«{{text}}»',
+    playSample: 'Escuchar una muestra de {{name}}',
+    stopSample: 'Detener la muestra de {{name}}',
+    offline: 'Conéctate para hablar con tu coach.',
+    unavailableTitle: 'La voz no está disponible.',
+    unavailableMessage: 'Puedes seguir con tu coach en el chat.',
+    deniedTitle: 'El micrófono está desactivado.',
+    deniedMessage: 'Tu coach lo necesita para escucharte. Norte no guarda grabaciones.',
+    deniedToast: 'Activa el micrófono en los ajustes para empezar.',
+  },
+  status: {
+    connecting: 'Conectando',
+    live: 'En vivo',
+    paused: 'En pausa',
+    ended: 'Finalizada',
+    failed: 'Sin conexión',
+  },
+  activity: {
+    connecting: 'Conectando…',
+    greeting: '{{name}} se está preparando…',
+    listening: 'Escuchando…',
+    thinking: 'Pensando…',
+    speaking: 'Habla {{name}} · Toca para interrumpir',
+    muted: 'Tu micrófono está silenciado',
+    paused: '{{name}} no puede escucharte',
+    ended: 'La conversación terminó',
+    failed: 'Se perdió la conexión',
+  },
+  controls: {
+    mute: 'Silenciar',
+    unmute: 'Hablar',
+    end: 'Terminar',
+    interrupt: 'Interrumpir',
+    resume: 'Reanudar',
+    keepTalking: 'Seguir hablando',
+    endConversation: 'Terminar la conversación',
+    continue: 'Continuar',
+    level: 'Nivel del micrófono',
+  },
+  notices: {
+    offline: 'Tu coach no puede escucharte ahora.',
+    background: {
+      title: 'En pausa desde que saliste.',
+      message: 'El micrófono sigue apagado hasta que reanudes.',
+    },
+    microphone: {
+      title: 'El micrófono no está disponible.',
+      message: 'Puede que lo esté usando una llamada u otra app.',
+    },
+    playback: {
+      title: 'El audio se interrumpió.',
+      message: 'Reanuda para escuchar el resto.',
+    },
+    silentMicrophone: {
+      title: 'No llega ningún sonido.',
+      message: 'Puede que una llamada o un ajuste de privacidad bloquee el micrófono.',
+    },
+    turnFailed: { title: 'Eso no llegó bien.', message: '¿Puedes repetirlo?' },
+    timeWarning: {
+      title: 'Quedan menos de 2 minutos.',
+      message: 'Las conversaciones terminan a los 30.',
+    },
+  },
+  endings: {
+    title: 'La conversación terminó.',
+    failedTitle: 'La conversación se cortó.',
+    failed: 'Aún puedes guardar todo lo que se dijo.',
+    failedInBackground:
+      'No puede seguir abierta mientras no estás. Aún puedes guardar lo que se dijo.',
+    time_limit: 'Llegaste al límite de 30 minutos.',
+    quota_exceeded: 'Llegaste al límite de coaching de hoy.',
+    server_shutdown: 'El servidor de Norte se está reiniciando. Podrás empezar otra en un momento.',
+  },
+  save: {
+    title: '¿Guardar esta conversación?',
+    summaryPending: 'Escribiendo un resumen…',
+    noSummary: 'Esta vez no hay resumen. Tu entrada tendrá la transcripción.',
+    choiceRequired: 'Elige un área y un ánimo para guardar.',
+    action: 'Guardar en el diario',
+    saved: 'Se guardó en tu diario.',
+    postponed: 'Puedes guardarla más tarde desde Inicio.',
+    entryTitle: 'Conversación con {{name}}',
+    discardTitle: '¿Descartar esta conversación?',
+    discardMessage: 'Se eliminará la transcripción. No se puede deshacer.',
+  },
+  unsavedTitle: 'Conversación sin guardar',
+  fullTranscript: 'Transcripción completa',
+};
