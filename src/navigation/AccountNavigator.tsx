@@ -53,7 +53,12 @@ export function AccountNavigator(): ReactElement {
           <Stack.Screen name="EntryRevisions" component={EntryRevisionsScreen} />
           <Stack.Screen name="EmotionalHistory" component={EmotionalHistoryScreen} />
           <Stack.Screen name="DayEntries" component={DayEntriesScreen} />
-          <Stack.Screen name="Goal" component={GoalScreen} />
+          {/* On iOS 26 the full-screen back gesture would capture drags of the progress slider. */}
+          <Stack.Screen
+            name="Goal"
+            component={GoalScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="ChatThreads" component={ChatThreadsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Archive" component={ArchiveScreen} />

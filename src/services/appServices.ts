@@ -36,6 +36,12 @@ export async function createAppServices(
   ]);
   const deviceStore = createDeviceStore(platform);
 
+  // A terminated process can leave an export or reply audio in the cache directory.
+  await Promise.allSettled([
+    platform.archive.deleteTemporaryFiles(),
+    platform.voice.audio.deleteTemporaryFiles(),
+  ]);
+
   async function applyLocale(): Promise<void> {
     const locale = resolveLocale(
       settingsStore.getState().language,
