@@ -42,7 +42,8 @@ export class RealtimeConnection extends PeerSocket {
   }
 
   sendAudio(audio: Buffer): void {
-    this.sendEvent({ type: 'input_audio_buffer.append', audio: audio.toString('base64') });
+    // Base64 needs no escaping, and JSON.stringify would double the cost of encoding a frame.
+    this.sendFrame(`{"type":"input_audio_buffer.append","audio":"${audio.toString('base64')}"}`);
   }
 
   sendEndOfTurnSilence(): void {
