@@ -3,6 +3,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { RecordType } from '@/domain/records';
 import type { SqliteConnection, SqliteValue } from '@/platform/sqlite';
 
+import { createSerialQueue } from './serialQueue';
+
 /** What a read needs. Both the database and a transaction provide it. */
 export interface Queryable {
   client: SqliteRemoteDatabase;
@@ -11,6 +13,8 @@ export interface Queryable {
 export interface Transaction extends Queryable {
   /** Reported to the database's subscribers after the commit. */
   changedTypes: Set<RecordType>;
+  /** Runs one statement without the query builder. */
+  query: SqliteConnection['query'];
 }
 
 type ChangeListener = (changedTypes: ReadonlySet<RecordType>) => void;
@@ -21,14 +25,16 @@ type ChangeListener = (changedTypes: ReadonlySet<RecordType>) => void;
  */
 export class Database implements Queryable {
   readonly client: SqliteRemoteDatabase;
+  private readonly query: SqliteConnection['query'];
   private readonly transactionClient: SqliteRemoteDatabase;
   private readonly listeners = new Set<ChangeListener>();
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createSerialQueue();
 
   constructor(private readonly connection: SqliteConnection) {
-    this.transactionClient = createClient(connection.query);
+    this.query = (sql, parameters) => connection.query(sql, parameters.map(removeNullCharacters));
+    this.transactionClient = createClient(this.query);
     this.client = createClient((sql, parameters) =>
-      this.enqueue(() => connection.query(sql, parameters)),
+      this.enqueue(() => this.query(sql, parameters)),
     );
   }
 
@@ -39,7 +45,7 @@ export class Database implements Queryable {
     const changedTypes = new Set<RecordType>();
     const result = await this.enqueue(() =>
       runAtomically(this.connection, () =>
-        operation({ client: this.transactionClient, changedTypes }),
+        operation({ client: this.transactionClient, query: this.query, changedTypes }),
       ),
     );
     if (changedTypes.size > 0) this.listeners.forEach((listener) => listener(changedTypes));
@@ -54,14 +60,13 @@ export class Database implements Queryable {
     };
   }
 
-  close(): Promise<void> {
-    return this.enqueue(() => this.connection.close());
+  /** Empties the write-ahead log, which otherwise keeps copies of deleted content. */
+  truncateLog(): Promise<void> {
+    return this.enqueue(() => this.connection.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
+  close(): Promise<void> {
+    return this.enqueue(() => this.connection.close());
   }
 }
 
@@ -83,7 +88,7 @@ export async function runAtomically<Result>(
 
 function createClient(query: SqliteConnection['query']): SqliteRemoteDatabase {
   return drizzle(async (sql, parameters, method) => {
-    const rows = await query(sql, parameters.map(removeNullCharacters));
+    const rows = await query(sql, parameters);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
 }

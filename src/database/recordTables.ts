@@ -32,3 +32,13 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordByType[Typ
   chatMessage: { table: chatMessages },
   goal: { table: goals },
 };
+
+/** The record types that exist only as part of a parent record. */
+export const CHILD_RELATIONS = [
+  { type: 'entryRevision', parentType: 'entry', parentIdColumn: entryRevisions.entryId },
+  { type: 'photo', parentType: 'entry', parentIdColumn: photos.entryId },
+  { type: 'voiceSession', parentType: 'entry', parentIdColumn: voiceSessions.entryId },
+  { type: 'chatMessage', parentType: 'chatThread', parentIdColumn: chatMessages.threadId },
+] as const;
+
+export type ChildRelation = (typeof CHILD_RELATIONS)[number];

@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { getTableColumns, inArray } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import {
   isLocalOnly,
@@ -9,7 +10,13 @@ import {
 
 import type { Queryable, Transaction } from './Database';
 import { RECORD_TABLES } from './recordTables';
-import { syncMetadata } from './schema/sync';
+import {
+  createInitialMetadata,
+  findMetadata,
+  saveMetadata,
+} from './repositories/syncMetadataRepository';
+import type { SyncMetadata } from './schema/sync';
+import { upsertTableRows } from './upsertTableRows';
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
 const BATCH_SIZE = 500;
@@ -35,39 +42,60 @@ export async function findRecords<Type extends RecordType>(
 }
 
 /** Creates or replaces records, and queues the finished ones for sync. */
-export async function saveRecords<Type extends RecordType>(
+export function saveRecords<Type extends RecordType>(
   transaction: Transaction,
   type: Type,
   inputs: RecordInput<Type>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(inputs)) {
-    const getUpdatedAt = await loadVersionClock(
+  const records = inputs.map(
+    (input) => ({ ...input, updatedAt: Date.now() }) as RecordByType[Type],
+  );
+  return saveTimestampedRecords(transaction, type, records);
+}
+
+/** Like `saveRecords`, for records whose `updatedAt` is already known, such as imported ones. */
+export async function saveTimestampedRecords<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  records: RecordByType[Type][],
+): Promise<void> {
+  for (const batch of splitIntoBatches(records)) {
+    const ids = batch.map(({ id }) => id);
+    const metadataById = await findMetadata(transaction, type, ids);
+    const changes = batch.map((record) => {
+      const previous = metadataById.get(record.id) ?? createInitialMetadata(type, record.id);
+      const metadata = createPendingMetadata(previous, record.updatedAt);
+      return { metadata, record: { ...record, updatedAt: metadata.updatedAt } };
+    });
+    await upsertRows(
       transaction,
       type,
-      batch.map(({ id }) => id),
+      changes.map(({ record }) => record),
     );
-    const records = batch.map(
-      (input) => ({ ...input, updatedAt: getUpdatedAt(input.id) }) as RecordByType[Type],
+    await saveMetadata(
+      transaction,
+      changes.filter(({ record }) => !isLocalOnly(type, record)).map(({ metadata }) => metadata),
     );
-    await upsertRows(transaction, type, records);
-    const syncedRecords = records.filter((record) => !isLocalOnly(type, record));
-    await markPending(transaction, type, syncedRecords, { deleted: false });
   }
 }
 
-/** Deletes records, and queues a tombstone for each one that is not local-only. */
+/** Deletes records, and queues a tombstone for each one that was ever queued for sync. */
 export async function deleteRecords(
   transaction: Transaction,
   type: RecordType,
   ids: string[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(ids)) {
-    const getUpdatedAt = await loadVersionClock(transaction, type, batch);
-    const tombstones = (await findRecords(transaction, type, batch))
-      .filter((record) => !isLocalOnly(type, record))
-      .map(({ id }) => ({ id, updatedAt: getUpdatedAt(id) }));
+    const metadataById = await findMetadata(transaction, type, batch);
+    const tombstones = [...metadataById.values()]
+      .filter(({ deleted }) => !deleted)
+      .map((previous) => ({
+        ...createPendingMetadata(previous, Date.now()),
+        deleted: true,
+        uploadState: null,
+      }));
     await deleteRows(transaction, type, batch);
-    await markPending(transaction, type, tombstones, { deleted: true });
+    await saveMetadata(transaction, tombstones);
   }
 }
 
@@ -77,15 +105,10 @@ export async function upsertRows<Type extends RecordType>(
   type: Type,
   records: RecordByType[Type][],
 ): Promise<void> {
-  const { deriveColumns } = RECORD_TABLES[type];
-  const { table } = RECORD_TABLES[type as RecordType];
-  const assignments = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`] as const,
-  );
-  await transaction.client
-    .insert(table)
-    .values(records.map((record) => ({ ...record, ...deriveColumns?.(record) })))
-    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) });
+  if (records.length === 0) return;
+  const { table, deriveColumns } = RECORD_TABLES[type];
+  const rows = records.map((record) => ({ ...record, ...deriveColumns?.(record) }));
+  await upsertTableRows<SQLiteTable>(transaction, table, rows);
   transaction.changedTypes.add(type);
 }
 
@@ -95,50 +118,25 @@ export async function deleteRows(
   type: RecordType,
   ids: string[],
 ): Promise<void> {
+  if (ids.length === 0) return;
   const { table } = RECORD_TABLES[type];
   await transaction.client.delete(table).where(inArray(table.id, ids));
   transaction.changedTypes.add(type);
 }
 
-/** A new version is always later than the one it replaces, even if the device clock is behind. */
-async function loadVersionClock(
-  { client }: Queryable,
-  type: RecordType,
-  ids: string[],
-): Promise<(id: string) => number> {
-  const rows = await client
-    .select({ id: syncMetadata.recordId, updatedAt: syncMetadata.updatedAt })
-    .from(syncMetadata)
-    .where(and(eq(syncMetadata.recordType, type), inArray(syncMetadata.recordId, ids)));
-  const previousTimestamps = new Map(rows.map((row) => [row.id, row.updatedAt]));
-  return (id) => Math.max(Date.now(), (previousTimestamps.get(id) ?? 0) + 1);
+function createPendingMetadata(previous: SyncMetadata, updatedAt: number): SyncMetadata {
+  return {
+    ...previous,
+    // A new version is always later than the one it replaces, even if the device clock is behind.
+    updatedAt: Math.max(updatedAt, previous.updatedAt + 1),
+    deleted: false,
+    pending: true,
+    pushError: null,
+    uploadState: previous.recordType === 'photo' ? 'pending' : null,
+  };
 }
 
-async function markPending(
-  { client }: Transaction,
-  recordType: RecordType,
-  versions: { id: string; updatedAt: number }[],
-  { deleted }: { deleted: boolean },
-): Promise<void> {
-  if (versions.length === 0) return;
-  await client
-    .insert(syncMetadata)
-    .values(
-      versions.map(({ id, updatedAt }) => ({
-        recordType,
-        recordId: id,
-        updatedAt,
-        deleted,
-        pending: true,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [syncMetadata.recordType, syncMetadata.recordId],
-      set: { updatedAt: sql`excluded.updated_at`, deleted, pending: true },
-    });
-}
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
+export function splitIntoBatches<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
     items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
   );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getLatestWriteTime } from './version-vector.js';
 
 export const MAX_PAGE_RECORD_COUNT = 500;
 
@@ -35,7 +36,7 @@ const syncRecordSchema = z
       .describe('Version vector: the latest updatedAt that each device id has written.'),
     payload: z.record(z.string(), z.unknown()).nullable().describe('null marks a tombstone.'),
   })
-  .refine(({ version, updatedAt }) => Object.values(version).includes(updatedAt))
+  .refine(({ version, updatedAt }) => updatedAt === getLatestWriteTime(version))
   .meta({ id: 'SyncRecord' });
 
 export const deletionQuerySchema = z.object({

@@ -7,3 +7,7 @@ export function includesVersion(version: VersionVector, other: VersionVector): b
     ([deviceId, updatedAt]) => (version[deviceId] ?? -1) >= updatedAt,
   );
 }
+
+export function getLatestWriteTime(version: VersionVector): number {
+  return Object.values(version).reduce((latest, time) => Math.max(latest, time), -1);
+}

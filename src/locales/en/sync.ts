@@ -1,1 +1,96 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  lastSynced: 'Last synced {{time}}',
+  note: 'Everything is saved on this device first, then stored encrypted in your account. If you edit an entry on two devices at once, Norte keeps both versions.',
+  time: { justNow: 'just now', today: 'at {{time}}', earlier: 'on {{date}}' },
+  status: { synced: 'Synced', syncing: 'Syncing', incomplete: 'Partly synced', off: 'Sync off' },
+  explanations: {
+    synced: 'Everything on this device is safe in your account.',
+    syncing: 'You can keep using Norte while this finishes.',
+    incomplete: 'What hasn’t synced is safe on this device. Norte will keep trying.',
+    offline:
+      'You’re offline. Your changes are saved on this device and will sync when you reconnect.',
+    credential:
+      'This device is no longer signed in to Norte with your Apple Account. Sign out and sign in again to turn sync back on.',
+  },
+  row: {
+    synced: 'Synced {{time}}',
+    pending_one: 'Syncing {{count, number}} change',
+    pending_other: 'Syncing {{count, number}} changes',
+    failed: '{{count, number}} not synced',
+    offReasons: {
+      offline: 'You’re offline',
+      credential: 'Signed out of your Apple Account',
+      error: 'The last attempt failed',
+    },
+  },
+  details: {
+    records: 'Entries, goals and chats',
+    photos: 'Photos',
+    upToDate: 'All sent',
+    waiting_one: '{{count, number}} waiting',
+    waiting_other: '{{count, number}} waiting',
+    recordsFailed: 'Some changes didn’t sync.',
+    photosFailed_one: 'A photo didn’t upload.',
+    photosFailed_other: '{{count, number}} photos didn’t upload.',
+  },
+  initial: {
+    title: 'Getting Norte ready',
+    checking: 'Looking for anything you’ve already written.',
+    downloading: 'Bringing your journal to this device.',
+    received_one: '{{count, number}} item so far',
+    received_other: '{{count, number}} items so far',
+    failedTitle: 'Your account didn’t load',
+    offline:
+      'Norte needs a connection to set up this device. It will continue when you’re back online.',
+  },
+  revisions: {
+    title: 'Versions',
+    count_one: '{{count, number}} earlier version',
+    count_other: '{{count, number}} earlier versions',
+    notice: 'Kept so that none of your words are lost.',
+    description:
+      'This entry was changed in more than one place, so Norte kept each version. Restoring one keeps the current text here too.',
+    current: 'Current version',
+    restore: 'Restore',
+    restored: 'Version restored',
+    copy: 'Copy text',
+    copied: 'Text copied',
+    delete: 'Delete this version',
+    deleteTitle: 'Delete this version?',
+    deleteMessage: 'It will be removed from all your devices. The entry itself stays.',
+    emptyTitle: 'No earlier versions',
+    emptyMessage: 'If an entry is edited on two devices at once, the other version appears here.',
+    backToEntry: 'Back to the entry',
+  },
+  deletion: {
+    heading: 'This can’t be undone',
+    items: {
+      purpose: 'Your purpose and answers',
+      journal: 'Journal entries, drafts and photos',
+      goals: 'Goals and their progress',
+      conversations: 'Chats and voice transcripts',
+      account: 'Your account and its sign-in',
+    },
+    exportFirst: 'Export a copy first',
+    confirmationLabel: 'Type {{word}} to confirm',
+    offline: 'Connect so that your cloud copy is deleted too.',
+    failed: 'The deletion didn’t finish.',
+    erasing: 'Deleting your data',
+    applied: 'Your data was deleted, so Norte is starting fresh.',
+    data: {
+      description:
+        'Everything below is erased from this device, the cloud and your other devices. You stay signed in and can start again.',
+      confirm: 'Delete everything',
+      done: 'Your data was deleted',
+    },
+    account: {
+      description:
+        'Everything below is erased from this device and the cloud, and you’re signed out everywhere. Remove Norte from your other devices to clear their copies.',
+      confirm: 'Delete my account',
+      done: 'Your account was deleted',
+      incomplete: 'Your data was deleted, but your account wasn’t. Try again in Settings.',
+    },
+  },
+};

@@ -1,0 +1,1 @@
+ALTER TABLE `sync_metadata` DROP COLUMN `change_tag`;

@@ -1,0 +1,11 @@
+type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createSerialQueue(): Enqueue {
+  let queueTail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => undefined);
+    return result;
+  };
+}
