@@ -6,7 +6,8 @@ export const lock = {
   unlockPrompt: 'Unlock Norte',
   enablePrompt: 'Turn on app lock',
   disablePrompt: 'Turn off app lock',
-  rejected: 'We couldn’t confirm it’s you. Try again.',
+  rejectedTitle: 'Still locked.',
+  rejectedMessage: 'We couldn’t confirm it’s you.',
   passcodeRequired: 'To use app lock, set a passcode in your device’s settings.',
   passcodeRemoved: 'App lock is paused until this device has a passcode again.',
 };

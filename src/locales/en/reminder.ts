@@ -1,6 +1,6 @@
 export const reminder = {
   title: 'Daily reminder',
-  heading: 'A moment for yourself, every day',
+  heading: 'A daily moment for yourself',
   description: 'Pick a time that is usually quiet. The reminder never shows what you write.',
   toggle: 'Remind me to write',
   time: 'Time',

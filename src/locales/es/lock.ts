@@ -6,7 +6,8 @@ export const lock = {
   unlockPrompt: 'Desbloquea Norte',
   enablePrompt: 'Activa el bloqueo de la app',
   disablePrompt: 'Desactiva el bloqueo de la app',
-  rejected: 'No pudimos confirmar que eres tú. Inténtalo de nuevo.',
+  rejectedTitle: 'Sigue bloqueado.',
+  rejectedMessage: 'No pudimos confirmar que eres tú.',
   passcodeRequired: 'Para usar el bloqueo, crea un código en los ajustes de tu dispositivo.',
   passcodeRemoved: 'El bloqueo está en pausa hasta que este dispositivo vuelva a tener código.',
 };
