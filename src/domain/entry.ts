@@ -49,6 +49,10 @@ export interface EntryFilter {
   searchText?: string;
 }
 
+export function isFilterActive(filter: EntryFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}
+
 /** A one-line name for links to the entry: its title, or the start of its body. */
 export function getEntryLabel({ title, body }: Pick<Entry, 'title' | 'body'>): string {
   if (title) return title;

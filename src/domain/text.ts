@@ -11,7 +11,12 @@ export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
 }
 
-/** Removes case and accents, so that "CANCIÓN" and "cancion" compare equal. */
+/** Removes case, accents and quote style, so that "CANCIÓN" and "cancion" compare equal. */
 export function normalizeSearchText(text: string): string {
-  return text.toLowerCase().normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '');
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_ACCENT_PATTERN, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
 }

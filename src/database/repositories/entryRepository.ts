@@ -42,6 +42,11 @@ export function listEntryPage(
     .limit(ENTRY_PAGE_SIZE);
 }
 
+export async function listPhotoIds({ client }: Queryable): Promise<string[]> {
+  const rows = await client.select({ id: photos.id }).from(photos);
+  return rows.map(({ id }) => id);
+}
+
 /**
  * Deletes an entry with its revisions, photo records and voice session.
  * Returns the ids of the photos, whose files the caller deletes after the commit.

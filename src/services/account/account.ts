@@ -3,6 +3,7 @@ import type { AppServices } from '../appServices';
 import type { Session } from '../auth/session';
 import { recoverChat } from '../chat/recoverChat';
 import { recoverGoals } from '../goals/recoverGoals';
+import { recoverJournal } from '../journal/recoverJournal';
 import { recoverVoiceSessions } from '../voice/recoverVoiceSessions';
 import { openAccountStorage, type AccountStorage } from './accountStorage';
 
@@ -24,6 +25,7 @@ export async function openAccount(
   await Promise.allSettled([
     recoverChat(storage),
     recoverGoals(storage),
+    recoverJournal(storage),
     recoverVoiceSessions(storage),
   ]);
 
