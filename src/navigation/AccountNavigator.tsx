@@ -23,6 +23,7 @@ import { GoalSuggestionsScreen } from './screens/GoalSuggestionsScreen';
 import { HelplinesScreen } from './screens/HelplinesScreen';
 import { MainScreen } from './screens/MainScreen';
 import { PersonaPickerScreen } from './screens/PersonaPickerScreen';
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 import { PurposeScreen } from './screens/PurposeScreen';
 import { RegeneratePurposeScreen } from './screens/RegeneratePurposeScreen';
 import { ReminderScreen } from './screens/ReminderScreen';
@@ -73,6 +74,11 @@ export function AccountNavigator(): ReactElement {
             <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
             <Stack.Screen name="GoalSuggestions" component={GoalSuggestionsScreen} />
             <Stack.Screen name="PersonaPicker" component={PersonaPickerScreen} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={{ animation: 'fade' }}
+            />
             <Stack.Screen name="VoiceSession" component={VoiceSessionScreen} />
           </Stack.Group>
         </Stack.Navigator>

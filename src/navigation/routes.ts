@@ -19,6 +19,7 @@ export type StackRoutes = {
   Entry: { entryId: string };
   EntryEditor: { entryId?: string; mood?: Mood } | undefined;
   EntryRevisions: { entryId: string };
+  PhotoViewer: { photoIds: string[]; initialIndex: number };
   EmotionalHistory: undefined;
   DayEntries: { day: string };
   Goal: { goalId: string };

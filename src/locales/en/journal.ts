@@ -37,14 +37,11 @@ export const journal = {
     dateValue: '{{day}}, {{time}}',
     changeDate: 'Change date and time: {{date}}',
     changeMood: 'Change mood: {{mood}}',
-    chooseMood: 'Choose a mood',
     title: 'Title',
     titlePlaceholder: 'Title (optional)',
     body: 'Entry text',
     bodyPlaceholder: 'What’s on your mind?',
     hideFromCoach: 'Hide from coach',
-    hiddenNotice: 'The coach won’t see this entry.',
-    visibleNotice: 'The coach can draw on this entry.',
     saveFailedTitle: 'Not saved yet.',
     saveFailedMessage: '{{reason}} Your text is still here.',
     leaveTitle: 'Leave without saving?',
@@ -68,11 +65,10 @@ export const journal = {
     library: 'Add photos',
     label: 'Photo {{number}} of {{total}}',
     remove: 'Remove photo {{number}}',
-    previous: 'Previous photo',
-    next: 'Next photo',
     preparing: 'Adding photos',
-    unavailable: 'This photo isn’t on this device yet. It will appear once it has synced.',
-    problems: {
+    unavailableTitle: 'Not on this device yet',
+    unavailableMessage: 'This photo will appear once it has synced.',
+    failures: {
       limitReached: {
         title: 'An entry holds up to {{maxCount}} photos.',
         message: 'Remove one to add another.',
@@ -89,7 +85,7 @@ export const journal = {
   },
   prompts: {
     title: 'Need a start?',
-    use: 'Write about this',
+    use: 'Write about: {{question}}',
     another: 'Another idea',
     positiveEmotion: {
       first: 'What made you smile today, even for a second?',

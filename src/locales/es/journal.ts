@@ -36,14 +36,11 @@ export const journal = {
     dateValue: '{{day}}, {{time}}',
     changeDate: 'Cambiar la fecha y la hora: {{date}}',
     changeMood: 'Cambiar el ánimo: {{mood}}',
-    chooseMood: 'Elige tu ánimo',
     title: 'Título',
     titlePlaceholder: 'Título (opcional)',
     body: 'Texto de la entrada',
     bodyPlaceholder: '¿Qué tienes en mente?',
     hideFromCoach: 'Ocultar a tu coach',
-    hiddenNotice: 'Tu coach no verá esta entrada.',
-    visibleNotice: 'Tu coach podrá tener en cuenta esta entrada.',
     saveFailedTitle: 'Aún no se ha guardado.',
     saveFailedMessage: '{{reason}} Tu texto sigue aquí.',
     leaveTitle: '¿Salir sin guardar?',
@@ -67,11 +64,10 @@ export const journal = {
     library: 'Añadir fotos',
     label: 'Foto {{number}} de {{total}}',
     remove: 'Quitar la foto {{number}}',
-    previous: 'Foto anterior',
-    next: 'Foto siguiente',
     preparing: 'Añadiendo fotos',
-    unavailable: 'Esta foto aún no está en este dispositivo. Aparecerá cuando se sincronice.',
-    problems: {
+    unavailableTitle: 'Aún no está en este dispositivo',
+    unavailableMessage: 'Esta foto aparecerá cuando se sincronice.',
+    failures: {
       limitReached: {
         title: 'En una entrada caben {{maxCount}} fotos.',
         message: 'Quita una para añadir otra.',
@@ -88,7 +84,7 @@ export const journal = {
   },
   prompts: {
     title: '¿Por dónde empezar?',
-    use: 'Escribir sobre esto',
+    use: 'Escribir sobre: {{question}}',
     another: 'Otra idea',
     positiveEmotion: {
       first: '¿Qué te hizo sonreír hoy, aunque fuera un segundo?',
