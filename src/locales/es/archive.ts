@@ -1,1 +1,132 @@
-export const archive = {};
+export const archive = {
+  headline: 'Tu diario va contigo.',
+  exportedOn: 'Copia del {{date}}',
+  percent: '{{percent}}\u00a0%',
+  sizes: {
+    kilobytes: '{{size, number}} KB',
+    megabytes: '{{size, number}} MB',
+    gigabytes: '{{size, number}} GB',
+  },
+  missingPhotos_one: 'Falta {{count, number}} foto en esta copia.',
+  missingPhotos_other: 'Faltan {{count, number}} fotos en esta copia.',
+  recordTypes: {
+    entry: 'Entradas del diario',
+    photo: 'Fotos',
+    voiceSession: 'Conversaciones de voz',
+    purpose: 'Versiones del propósito',
+    goal: 'Metas',
+    chatMessage: 'Mensajes del chat',
+    chatThread: 'Chats',
+    entryRevision: 'Otras versiones de entradas',
+    onboardingAnswers: 'Tus respuestas',
+    profile: 'Preferencias',
+  },
+  export: {
+    title: 'Exportar',
+    description:
+      'Un archivo ZIP con tus entradas, fotos, propósito, metas y chats. Se puede leer sin Norte y no necesitas conexión.',
+    start: 'Exportar todo',
+    readyTitle: 'Tu copia está lista',
+    incompleteTitle: 'A tu copia le faltan fotos',
+    share: 'Guardar o compartir',
+    shareIncomplete: 'Guardar sin ellas',
+    missingPhotosMessage:
+      'Norte no pudo descargar todas las fotos en este dispositivo. Revisa tu conexión, deja que tus otros dispositivos se sincronicen y vuelve a exportar.',
+    again: 'Volver a exportar',
+    tooLargeTitle: 'Esta copia es demasiado grande para importarla.',
+    tooLargeMessage: 'Está completa y puedes leerla entera sin Norte.',
+    privacyTitle: 'Guarda tu copia en un lugar seguro.',
+    privacyMessage: 'Quien tenga el archivo podrá leerlo.',
+  },
+  import: {
+    title: 'Importar',
+    description:
+      'Recupera una copia de Norte, de esta cuenta o de otra. Antes verás qué contiene, y tus cambios más recientes se conservan.',
+    chooseFile: 'Elegir un archivo',
+    chooseAnotherFile: 'Elegir otro archivo',
+    previewTitle: 'Todo listo para importar',
+    noChangesTitle: 'No hay nada nuevo que importar',
+    start: 'Importar',
+    rulesTitle: 'No se borra nada.',
+    rulesMessage:
+      'Tus cambios más recientes se conservan y tu permiso para el coach de IA no cambia.',
+    missingPhotosMessage:
+      'El texto de todas las entradas sí está. Puedes importar una copia completa más adelante.',
+    reportTitle: 'Importación terminada',
+    reportMessage: 'Todo está en este dispositivo y se sincronizará con los demás.',
+  },
+  outcomes: {
+    preview: {
+      added_one: '{{count, number}} por añadir',
+      added_other: '{{count, number}} por añadir',
+      updated_one: '{{count, number}} por actualizar',
+      updated_other: '{{count, number}} por actualizar',
+      kept_one: '{{count, number}} es más reciente aquí',
+      kept_other: '{{count, number}} son más recientes aquí',
+      unchanged_one: '{{count, number}} ya está aquí',
+      unchanged_other: '{{count, number}} ya están aquí',
+    },
+    report: {
+      added_one: '{{count, number}} se añadió',
+      added_other: '{{count, number}} se añadieron',
+      updated_one: '{{count, number}} se actualizó',
+      updated_other: '{{count, number}} se actualizaron',
+      kept_one: '{{count, number}} conserva tus cambios',
+      kept_other: '{{count, number}} conservan tus cambios',
+      unchanged_one: '{{count, number}} ya estaba aquí',
+      unchanged_other: '{{count, number}} ya estaban aquí',
+    },
+  },
+  progress: {
+    export: 'Preparando tu copia',
+    read: 'Revisando el archivo',
+    import: 'Importando tu diario',
+    message: 'No cierres Norte hasta que termine.',
+    stopTitle: '¿Detener y salir?',
+    stopMessage: 'Tu diario se queda tal como está.',
+    stop: 'Detener',
+    continue: 'Continuar',
+  },
+  exportFailedTitle: 'No se pudo exportar',
+  importFailedTitle: 'No se pudo importar',
+  nothingChanged: 'Tu diario no ha cambiado.',
+  errorTitles: {
+    foreign: 'Esto no es una copia de Norte',
+    damaged: 'El archivo está dañado',
+    unsupported: 'Norte no puede abrir este archivo',
+    newer: 'Actualiza Norte para importarlo',
+    oversized: 'El archivo es demasiado grande',
+  },
+  errors: {
+    not_zip: 'No es un archivo ZIP. Elige el ZIP que Norte creó al exportar.',
+    not_norte: 'Este ZIP no contiene el archivo norte.json de Norte. Elige el ZIP que exportaste.',
+    multiple_exports: 'Contiene más de una copia. Comprime cada una por separado.',
+    newer_version: 'Se exportó con una versión más reciente de la app.',
+    truncated:
+      'Le falta el final, como cuando se corta una descarga. Descárgalo o cópialo de nuevo.',
+    damaged: 'No se puede leer su lista de contenidos. Prueba con otra copia.',
+    damaged_member: 'No se puede leer uno de sus archivos: {{location}}. Prueba con otra copia.',
+    invalid_json:
+      'Su archivo norte.json no es un JSON válido en UTF-8. Prueba con una copia sin editar.',
+    invalid_record:
+      'Su archivo norte.json tiene un valor ausente, repetido o no válido en {{location}}. Prueba con una copia sin editar.',
+    encrypted: 'Está protegido con contraseña. Descomprímelo y vuelve a comprimirlo sin ella.',
+    unsupported_compression:
+      'Usa un método de compresión poco común. Descomprímelo y vuelve a comprimirlo con los ajustes normales.',
+    archive_too_large: 'Norte importa copias de hasta {{maxArchiveGb, number}} GB.',
+    too_many_members: 'Norte importa un ZIP de hasta {{maxMemberCount, number}} archivos.',
+    records_too_large:
+      'Norte importa hasta {{maxRecordsMb, number}} MB de texto, sin contar las fotos.',
+    photo_too_large: 'Una de sus fotos supera los {{maxPhotoMb, number}} MB: {{location}}.',
+  },
+  markdown: {
+    title: 'Tu diario de Norte',
+    introduction:
+      'Estos archivos se abren con cualquier editor de texto. Para recuperarlos en Norte, importa el ZIP completo. Norte lee {{fileName}} y las fotos, así que los cambios en los demás archivos no se importan.',
+    revision: 'Otra versión, del {{date}}',
+    photo: 'Foto {{number}}',
+    missingPhoto: 'Esta foto falta en la copia.',
+    speakers: { user: 'Tú', coach: 'Coach' },
+    goalProgress: 'Activa · {{progress}}\u00a0% de avance',
+  },
+};
