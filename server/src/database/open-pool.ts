@@ -4,7 +4,8 @@ import { createConnectionError } from './create-connection-error.js';
 import type { DatabaseConfig } from './database.config.js';
 import { runMigrations } from './run-migrations.js';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** Includes the wait for a free connection, so a burst of requests queues instead of failing. */
+const CONNECTION_TIMEOUT_MS = 25_000;
 
 const logger = new Logger('Database');
 
