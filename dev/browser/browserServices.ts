@@ -1,7 +1,5 @@
 import './styles.css';
 
-import { DAYS_PER_WEEK } from '@/domain/calendarMonth';
-import { getDeviceLocale } from '@/platform/localization';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { keyValueStorage } from '@/platform/storage';
 
@@ -33,11 +31,6 @@ export function createBrowserServices(): Partial<PlatformServices> {
       setBackgroundColor: async (color) => {
         document.body.style.backgroundColor = color;
       },
-    },
-    getDeviceLocale: () => {
-      const locale = getDeviceLocale();
-      // In a browser, expo-localization counts weekdays from Monday instead of Sunday.
-      return { ...locale, firstWeekday: (locale.firstWeekday + 1) % DAYS_PER_WEEK };
     },
     openAppSettings: async () => {
       await requestBrowserConfirmation({

@@ -1,5 +1,11 @@
 import type { Mood } from './mood';
-import { countMoods, findHeadline, findNearestDay, summarizeDays } from './moodHistory';
+import {
+  computeTrend,
+  countMoods,
+  findHeadline,
+  findNearestDay,
+  summarizeDays,
+} from './moodHistory';
 
 function createSamples(moods: Mood[], day = '2026-03-10') {
   return moods.map((mood) => ({ day, mood, area: 'personal' as const }));
@@ -22,6 +28,34 @@ describe('summarizeDays', () => {
       ...createSamples(['sad'], '2026-03-12'),
     ];
     expect(summarizeDays(samples).map(({ day }) => day)).toEqual(['2026-03-10', '2026-03-12']);
+  });
+});
+
+describe('computeTrend', () => {
+  it('averages two points that are equally near', () => {
+    expect(
+      computeTrend(
+        [
+          { dayIndex: 0, valence: 2 },
+          { dayIndex: 2, valence: 0 },
+        ],
+        1,
+        3,
+      ),
+    ).toBeCloseTo(1);
+  });
+
+  it('gives a distant point no weight', () => {
+    expect(
+      computeTrend(
+        [
+          { dayIndex: 0, valence: 2 },
+          { dayIndex: 60, valence: -2 },
+        ],
+        0,
+        3,
+      ),
+    ).toBeCloseTo(2);
   });
 });
 

@@ -60,6 +60,22 @@ export function summarizeDays(samples: MoodSample[]): DaySummary[] {
   });
 }
 
+/** Returns the mean of `points` around `dayIndex`, weighted by a Gaussian of `deviationDays`. */
+export function computeTrend(
+  points: { dayIndex: number; valence: number }[],
+  dayIndex: number,
+  deviationDays: number,
+): number {
+  let weightSum = 0;
+  let weightedValenceSum = 0;
+  for (const point of points) {
+    const weight = Math.exp(-0.5 * ((point.dayIndex - dayIndex) / deviationDays) ** 2);
+    weightSum += weight;
+    weightedValenceSum += weight * point.valence;
+  }
+  return weightedValenceSum / weightSum;
+}
+
 /** Returns the moods that occur in `samples`, the most frequent first. */
 export function countMoods(samples: MoodSample[]): MoodCount[] {
   const counts = new Map<Mood, number>();

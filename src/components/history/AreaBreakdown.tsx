@@ -8,20 +8,23 @@ import { LIFE_AREAS } from '@/domain/lifeArea';
 import { countMoods, type MoodCount, type MoodSample } from '@/domain/moodHistory';
 import { createStyleHook, moodColors, space } from '@/theme';
 
+const MAX_INLINE_MOOD_COUNT = 5;
+
 export const AreaBreakdown = memo(function AreaBreakdown({
   samples,
 }: {
   samples: MoodSample[];
 }): ReactElement {
   const { t } = useTranslation();
+  const rows = LIFE_AREAS.map((area) => ({
+    label: t(`areas.${area}`),
+    moodCounts: countMoods(samples.filter((sample) => sample.area === area)),
+  }));
+  const isStacked = rows.some(({ moodCounts }) => moodCounts.length > MAX_INLINE_MOOD_COUNT);
   return (
     <Section title={t('history.areasTitle')}>
-      {LIFE_AREAS.map((area) => (
-        <AreaRow
-          key={area}
-          label={t(`areas.${area}`)}
-          moodCounts={countMoods(samples.filter((sample) => sample.area === area))}
-        />
+      {rows.map((row) => (
+        <AreaRow key={row.label} {...row} isStacked={isStacked} />
       ))}
     </Section>
   );
@@ -30,15 +33,17 @@ export const AreaBreakdown = memo(function AreaBreakdown({
 interface AreaRowProps {
   label: string;
   moodCounts: MoodCount[];
+  /** Puts the counts below the label instead of beside it. */
+  isStacked: boolean;
 }
 
-function AreaRow({ label, moodCounts }: AreaRowProps): ReactElement {
+function AreaRow({ label, moodCounts, isStacked }: AreaRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isEmpty = moodCounts.length === 0;
   return (
     <View role="group" aria-label={label} style={styles.area}>
-      <View style={styles.header}>
+      <View style={isStacked ? styles.stackedHeader : styles.header}>
         <Text variant="small" weight="semibold">
           {label}
         </Text>
@@ -86,6 +91,7 @@ const useStyles = createStyleHook((colors) => ({
     columnGap: space[4],
     rowGap: space[1.5],
   },
+  stackedHeader: { gap: space[1.5] },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

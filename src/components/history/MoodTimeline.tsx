@@ -8,7 +8,13 @@ import { addDays } from '@/domain/dates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { space } from '@/theme';
 
-import { PLOT_HEIGHT, PLOT_INSETS, TimelinePlot, type TimelineProps } from './TimelinePlot';
+import {
+  MAX_DAY_COUNT_WITHOUT_TREND,
+  PLOT_HEIGHT,
+  PLOT_INSETS,
+  TimelinePlot,
+  type TimelineProps,
+} from './TimelinePlot';
 
 const AXIS_GLYPH_SIZE = 20;
 
@@ -60,6 +66,11 @@ export function MoodTimeline(props: TimelineProps): ReactElement {
             </Text>
           ))}
         </View>
+        {dayCount > MAX_DAY_COUNT_WITHOUT_TREND && (
+          <Text variant="caption" weight="regular" color="textMuted">
+            {t('history.trendLegend')}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -6,14 +6,18 @@ import { Circle } from 'react-native-svg';
 
 import { addDays, countDaysBetween } from '@/domain/dates';
 import type { Mood } from '@/domain/mood';
-import { findNearestDay, MAX_VALENCE, type DaySummary } from '@/domain/moodHistory';
+import { computeTrend, findNearestDay, MAX_VALENCE, type DaySummary } from '@/domain/moodHistory';
 import { moodColors, useTheme } from '@/theme';
 
 export const PLOT_HEIGHT = 156;
 /** The padding that LineChart leaves around a plot without labels. */
 export const PLOT_INSETS = { top: 16, right: 18, bottom: 12, left: 10 };
 
-type PlotPoint = { dayIndex: number; valence: number | null; mood?: Mood };
+/** Over a longer period, a line through every day is noise, so the line shows the trend. */
+export const MAX_DAY_COUNT_WITHOUT_TREND = 30;
+const TREND_DEVIATION_RATIO = 1 / 45;
+
+type PlotPoint = { dayIndex: number; valence: number | null; line: number | null; mood?: Mood };
 
 export interface TimelineProps {
   summaries: DaySummary[];
@@ -35,7 +39,7 @@ export function TimelinePlot({
     [summaries, startDay, dayCount],
   );
   const axisWidth = width - PLOT_INSETS.left - PLOT_INSETS.right;
-  const { dotRadius, ...lineStyle } = getMarkStyle(axisWidth / summaries.length);
+  const dotStyle = getDotStyle(axisWidth / summaries.length);
 
   // LineChart's own selection fires on touch down, which would also be the start of a scroll.
   const tapGesture = Gesture.Tap()
@@ -52,7 +56,10 @@ export function TimelinePlot({
         <LineChart
           data={points}
           xKey="dayIndex"
-          series={[{ yKey: 'valence', color: colors.text, ...lineStyle }]}
+          series={[
+            { yKey: 'line', color: colors.text, strokeWidth: 1.75, dot: false },
+            { yKey: 'valence', color: 'transparent' },
+          ]}
           width={width}
           height={PLOT_HEIGHT}
           yDomain={[-MAX_VALENCE, MAX_VALENCE]}
@@ -73,14 +80,7 @@ export function TimelinePlot({
             const mood = points[dataIndex]?.mood;
             return (
               mood && (
-                <Circle
-                  cx={x}
-                  cy={y}
-                  r={dotRadius}
-                  fill={moodColors[mood]}
-                  stroke={colors.card}
-                  strokeWidth={dotRadius / 3}
-                />
+                <Circle cx={x} cy={y} fill={moodColors[mood]} stroke={colors.card} {...dotStyle} />
               )
             );
           }}
@@ -90,26 +90,25 @@ export function TimelinePlot({
   );
 }
 
-/** Points without a value at both ends make the axis span the whole period. */
 function buildPoints(summaries: DaySummary[], startDay: string, dayCount: number): PlotPoint[] {
-  return [
-    { dayIndex: 0, valence: null },
-    ...summaries.map(({ day, meanValence, mood }) => ({
-      dayIndex: countDaysBetween(startDay, day),
-      valence: meanValence,
-      mood,
-    })),
-    { dayIndex: dayCount - 1, valence: null },
-  ];
+  const days = summaries.map(({ day, meanValence, mood }) => ({
+    dayIndex: countDaysBetween(startDay, day),
+    valence: meanValence,
+    mood,
+  }));
+  const points = days.map((day) => ({
+    ...day,
+    line:
+      dayCount > MAX_DAY_COUNT_WITHOUT_TREND
+        ? computeTrend(days, day.dayIndex, dayCount * TREND_DEVIATION_RATIO)
+        : day.valence,
+  }));
+  // Points without a value at both ends make the axis span the whole period.
+  const emptyPoint = { valence: null, line: null };
+  return [{ ...emptyPoint, dayIndex: 0 }, ...points, { ...emptyPoint, dayIndex: dayCount - 1 }];
 }
 
-/** Dense points get smaller dots and a fainter line, so that the colors carry the pattern. */
-function getMarkStyle(pointSpacing: number): {
-  dotRadius: number;
-  strokeWidth: number;
-  strokeOpacity: number;
-} {
-  if (pointSpacing >= 9) return { dotRadius: 6, strokeWidth: 1.75, strokeOpacity: 1 };
-  if (pointSpacing >= 3) return { dotRadius: 4.5, strokeWidth: 1, strokeOpacity: 0.45 };
-  return { dotRadius: 3.5, strokeWidth: 1, strokeOpacity: 0.14 };
+function getDotStyle(pointSpacing: number): { r: number; strokeWidth: number } {
+  if (pointSpacing >= 9) return { r: 6, strokeWidth: 2 };
+  return { r: pointSpacing >= 3 ? 3.5 : 2, strokeWidth: 0 };
 }

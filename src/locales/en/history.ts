@@ -12,6 +12,7 @@ export const history = {
   entryTotal: '{{entryCount, number}} entries in the last {{dayCount}} days',
   chartSummary:
     'Mood timeline. Days above neutral: {{positiveCount}}. Neutral: {{neutralCount}}. Below neutral: {{negativeCount}}. The calendar below opens each day.',
+  trendLegend: 'Each dot is a day. The line is your trend.',
   areasTitle: 'Moods by area',
   noAreaEntries: 'No entries',
   moodCount: '{{mood}}: {{entryCount, number}}',

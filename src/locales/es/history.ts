@@ -12,6 +12,7 @@ export const history = {
   entryTotal: '{{entryCount, number}} entradas en los últimos {{dayCount}} días',
   chartSummary:
     'Evolución del ánimo. Días por encima de lo neutral: {{positiveCount}}. Neutrales: {{neutralCount}}. Por debajo: {{negativeCount}}. El calendario de abajo abre cada día.',
+  trendLegend: 'Cada punto es un día; la línea, tu tendencia.',
   areasTitle: 'Ánimo por área',
   noAreaEntries: 'Sin entradas',
   moodCount: '{{mood}}: {{entryCount, number}}',
