@@ -1,6 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createNewDraft } from '@/domain/entryDraft';
+import { getEntryDraftKey } from '@/services/journal/entryDrafts';
+
 import {
   addEntry,
   attachPhoto,
@@ -109,6 +112,17 @@ describe('on a device that was offline', () => {
       expect((await readJournal(phone)).entries).toEqual(['After']);
     },
   );
+
+  it('keeps the draft of an entry started after the deletion', async () => {
+    const { phone, tablet } = await createSharedJournal();
+    await phone.service.deleteAllData();
+    const draft = await runWithClockOffset(TIME_MARGIN_MS, async () => createNewDraft('new'));
+    await tablet.account.drafts.saveDraft(getEntryDraftKey('new'), draft);
+
+    await tablet.syncAll();
+
+    expect(await tablet.account.drafts.listDraftKeys()).toEqual([getEntryDraftKey('new')]);
+  });
 
   it('keeps the photo of an entry created after the deletion', async () => {
     const { phone, tablet } = await createSharedJournal();

@@ -15,13 +15,18 @@ export function SyncRow(): ReactElement {
   const { status } = useSyncStatus();
 
   function getValue(): string {
-    if (status.kind === 'synced')
-      return t('sync.row.synced', { time: formatSyncTime(status.syncedAt) });
-    if (status.kind === 'incomplete') return t('sync.row.failed', { count: status.failedCount });
-    if (status.kind === 'syncing' && status.pendingCount > 0) {
-      return t('sync.row.pending', { count: status.pendingCount });
+    switch (status.kind) {
+      case 'synced':
+        return t('sync.row.synced', { time: formatSyncTime(status.syncedAt) });
+      case 'syncing':
+        return status.pendingCount > 0
+          ? t('sync.row.pending', { count: status.pendingCount })
+          : t('sync.status.syncing');
+      case 'incomplete':
+        return t('sync.row.failed', { count: status.failedCount });
+      case 'off':
+        return t(`sync.row.off.${status.reason}`);
     }
-    return t(`sync.status.${status.kind}`);
   }
 
   return (
@@ -29,7 +34,6 @@ export function SyncRow(): ReactElement {
       icon={STATUS_ICONS[status.kind]}
       label={t('sync.title')}
       value={getValue()}
-      description={status.kind === 'off' ? t(`sync.row.offReasons.${status.reason}`) : undefined}
       onPress={() => navigation.navigate('Sync')}
     />
   );

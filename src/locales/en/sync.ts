@@ -19,10 +19,10 @@ export const sync = {
     pending_one: 'Syncing {{count, number}} change',
     pending_other: 'Syncing {{count, number}} changes',
     failed: '{{count, number}} not synced',
-    offReasons: {
-      offline: 'You’re offline',
-      credential: 'Signed out of your Apple Account',
-      error: 'The last attempt failed',
+    off: {
+      offline: 'Sync off · offline',
+      credential: 'Sync off · signed out',
+      error: 'Sync off · retrying',
     },
   },
   details: {
@@ -49,7 +49,7 @@ export const sync = {
     title: 'Versions',
     count_one: '{{count, number}} earlier version',
     count_other: '{{count, number}} earlier versions',
-    notice: 'Kept so that none of your words are lost.',
+    notice: 'Kept so that nothing is lost.',
     description:
       'This entry was changed in more than one place, so Norte kept each version. Restoring one keeps the current text here too.',
     current: 'Current version',

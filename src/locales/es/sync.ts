@@ -24,10 +24,10 @@ export const sync = {
     pending_one: 'Enviando {{count, number}} cambio',
     pending_other: 'Enviando {{count, number}} cambios',
     failed: '{{count, number}} sin sincronizar',
-    offReasons: {
-      offline: 'No tienes conexión',
-      credential: 'Sin sesión en tu cuenta de Apple',
-      error: 'El último intento falló',
+    off: {
+      offline: 'En pausa · sin red',
+      credential: 'En pausa · sin sesión',
+      error: 'En pausa · error',
     },
   },
   details: {

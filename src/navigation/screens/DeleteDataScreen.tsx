@@ -33,15 +33,15 @@ export function DeleteDataScreen({
       <ScrollBody
         footer={
           <>
-            <OfflineBanner message={t('sync.deletion.offline')} />
-            {deletion.isError && isOnline && (
-              <Banner
-                variant="error"
-                icon="alert-circle-outline"
-                title={t('sync.deletion.failed')}
-                message={describeError(deletion.error, t)}
-              />
-            )}
+            <TextField
+              label={t('sync.deletion.confirmationLabel', { word: CONFIRMATION_WORD })}
+              value={confirmation}
+              onChangeText={setConfirmation}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              returnKeyType="done"
+            />
             <Button
               variant="destructive"
               label={t(`sync.deletion.${scope}.confirm`)}
@@ -52,6 +52,15 @@ export function DeleteDataScreen({
           </>
         }
       >
+        <OfflineBanner message={t('sync.deletion.offline')} />
+        {deletion.isError && isOnline && (
+          <Banner
+            variant="error"
+            icon="alert-circle-outline"
+            title={t('sync.deletion.failed')}
+            message={describeError(deletion.error, t)}
+          />
+        )}
         <DeletionSummary scope={scope} />
         <Button
           variant="secondary"
@@ -60,15 +69,6 @@ export function DeleteDataScreen({
           label={t('sync.deletion.exportFirst')}
           disabled={deletion.isPending}
           onPress={() => navigation.navigate('Archive')}
-        />
-        <TextField
-          label={t('sync.deletion.confirmationLabel', { word: CONFIRMATION_WORD })}
-          value={confirmation}
-          onChangeText={setConfirmation}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
         />
       </ScrollBody>
     </Screen>

@@ -3,21 +3,37 @@ import { updateCheckpoint } from '@/database/repositories/syncCheckpointReposito
 import { getPhotoFileName } from '@/domain/photo';
 
 import type { AccountStorage } from '../account/accountStorage';
+import type { DraftStorage } from '../account/draftStorage';
+import { getEntryDraftKey, listEntryDrafts } from '../journal/entryDrafts';
 
-/** Erases the account's content, except never-pushed records created after `cutoff`. */
+/** Erases the account's content, except what was created after `cutoff` and never pushed. */
 export async function eraseLocalData(
   { database, drafts, photoFiles }: AccountStorage,
   cutoff: number,
 ): Promise<void> {
-  const keptPhotoIds = await database.runTransaction(async (transaction) => {
+  const recordPhotoIds = await database.runTransaction(async (transaction) => {
     await updateCheckpoint(transaction, { tag: null, lastSyncedAt: null });
     return eraseRecords(transaction, cutoff);
   });
   await database.truncateLog();
+  const draftPhotoIds = await eraseDrafts(drafts, cutoff);
 
-  const keptFileNames = new Set(keptPhotoIds.map(getPhotoFileName));
+  const keptFileNames = new Set([...recordPhotoIds, ...draftPhotoIds].map(getPhotoFileName));
   for (const fileName of await photoFiles.listFileNames()) {
     if (!keptFileNames.has(fileName)) await photoFiles.deleteFile(fileName);
   }
-  for (const key of await drafts.listDraftKeys()) await drafts.deleteDraft(key);
+}
+
+/** Keeps only the new entries that were started after `cutoff`. Returns their photo ids. */
+async function eraseDrafts(drafts: DraftStorage, cutoff: number): Promise<string[]> {
+  // An unreadable draft must not prevent the erasure.
+  const entryDrafts = await listEntryDrafts(drafts).catch(() => []);
+  const keptDrafts = entryDrafts.filter(
+    (draft) => draft.isNewEntry && Date.parse(draft.initialFields.entryDate) > cutoff,
+  );
+  const keptKeys = keptDrafts.map(({ entryId }) => getEntryDraftKey(entryId));
+  for (const key of await drafts.listDraftKeys()) {
+    if (!keptKeys.includes(key)) await drafts.deleteDraft(key);
+  }
+  return keptDrafts.flatMap(({ photoIds }) => photoIds);
 }
