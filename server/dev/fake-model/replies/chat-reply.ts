@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { normalizeText } from '../../../src/ai/normalize-text.js';
 import { readDataBlock, type FakePrompt } from '../fake-prompt.js';
-import { CHAT_TEMPLATES, type ChatTopic } from './chat-templates.js';
+import { CHAT_TEMPLATES, type ChatTemplates, type ChatTopic } from './chat-templates.js';
 import { extractPhrase } from './phrases.js';
 
 const POSITIVE_MOODS = new Set(['joyful', 'grateful', 'calm', 'hopeful', 'proud']);
@@ -23,52 +23,68 @@ const markedContextSchema = z.object({
   entries: z.array(z.object({ marker: z.string(), mood: z.string(), excerpt: z.string() })),
 });
 
-/** Returns the goal whose title shares a long word with `message`, or else the first goal. */
-function selectGoal<Goal extends { title: string }>(
-  goals: Goal[],
-  message: string,
-): Goal | undefined {
-  const keywords = message.match(/\p{L}{5,}/gu) ?? [];
-  return (
-    goals.find(({ title }) => keywords.some((word) => normalizeText(title).includes(word))) ??
-    goals[0]
-  );
+type MarkedContext = z.infer<typeof markedContextSchema>;
+
+function hasSharedKeyword(text: string, otherText: string): boolean {
+  const keywords = normalizeText(text).match(/\p{L}{5,}/gu) ?? [];
+  const normalizedOtherText = normalizeText(otherText);
+  return keywords.some((keyword) => normalizedOtherText.includes(keyword));
 }
 
-export function createChatReply(prompt: FakePrompt, message: string, isFollowUp: boolean): string {
-  const templates = CHAT_TEMPLATES[prompt.locale];
-  const normalizedMessage = normalizeText(message);
-  const topic = TOPIC_PATTERNS.find(([, pattern]) => pattern.test(normalizedMessage))?.[0];
-  if (!topic && isFollowUp) {
-    return templates.formatFollowUp(extractPhrase(message));
+/** Cites the goal that `message` is about, or else the first one, and an entry that mentions it. */
+function citeGoal(
+  { goals, entries }: MarkedContext,
+  message: string,
+  templates: ChatTemplates,
+): string[] {
+  const goal = goals.find(({ title }) => hasSharedKeyword(title, message)) ?? goals[0];
+  if (!goal) {
+    return [];
   }
+  const references = [templates.formatGoal(goal.title, goal.progress), goal.marker];
+  const entry = entries.find(({ excerpt }) => hasSharedKeyword(goal.title, extractPhrase(excerpt)));
+  return entry
+    ? [...references, templates.formatRelatedEntry(extractPhrase(entry.excerpt)), entry.marker]
+    : references;
+}
 
-  const { purpose, goals, entries } = readDataBlock(prompt, 'context', markedContextSchema);
-  const positiveEntry = entries.find(({ mood }) => POSITIVE_MOODS.has(mood));
-  const otherEntry = entries.find(({ mood }) => !POSITIVE_MOODS.has(mood));
-  const goal = selectGoal(goals, normalizedMessage);
-
+/** Cites the newest entry with a positive mood and the newest with any other. */
+function citeMoods({ entries }: MarkedContext, templates: ChatTemplates): string[] {
   const references: string[] = [];
+  const otherEntry = entries.find(({ mood }) => !POSITIVE_MOODS.has(mood));
+  if (otherEntry) {
+    references.push(
+      templates.formatOtherEntry(extractPhrase(otherEntry.excerpt)),
+      otherEntry.marker,
+    );
+  }
+  const positiveEntry = entries.find(({ mood }) => POSITIVE_MOODS.has(mood));
   if (positiveEntry) {
     references.push(
       templates.formatPositiveEntry(extractPhrase(positiveEntry.excerpt)),
       positiveEntry.marker,
     );
   }
-  if (otherEntry && (topic === 'patterns' || !positiveEntry)) {
-    references.push(
-      templates.formatOtherEntry(extractPhrase(otherEntry.excerpt)),
-      otherEntry.marker,
-    );
-  }
-  if (goal && topic !== 'feelings') {
-    references.push(templates.formatGoal(goal.title, goal.progress), goal.marker);
-  }
-  if (purpose && (topic === 'purpose' || references.length === 0)) {
-    references.unshift(templates.formatPurpose(purpose.statement.replace(/\.$/, '')));
+  return references;
+}
+
+export function createChatReply(prompt: FakePrompt, message: string, isFollowUp: boolean): string {
+  const templates = CHAT_TEMPLATES[prompt.locale];
+  const topic = TOPIC_PATTERNS.find(([, pattern]) => pattern.test(normalizeText(message)))?.[0];
+  if (!topic && isFollowUp) {
+    return templates.formatFollowUp(extractPhrase(message));
   }
 
-  const hasNoEntries = topic === 'patterns' && entries.length === 0;
+  const context = readDataBlock(prompt, 'context', markedContextSchema);
+  const isAboutMoods = topic === 'patterns' || topic === 'feelings' || context.goals.length === 0;
+  const references = isAboutMoods
+    ? citeMoods(context, templates)
+    : citeGoal(context, message, templates);
+  if (context.purpose && (topic === 'purpose' || references.length === 0)) {
+    references.unshift(templates.formatPurpose(context.purpose.statement.replace(/\.$/, '')));
+  }
+
+  const hasNoEntries = topic === 'patterns' && context.entries.length === 0;
   const { opening, closing } =
     templates.topics[hasNoEntries ? 'emptyJournal' : (topic ?? 'general')];
   return [opening, references.join(' '), closing].filter(Boolean).join('\n\n');

@@ -3,11 +3,12 @@ import type { Locale } from '../../../src/ai/coach-context.schema.js';
 export type ChatTopic =
   'feelings' | 'procrastination' | 'patterns' | 'emptyJournal' | 'habit' | 'purpose' | 'general';
 
-interface ChatTemplates {
+export interface ChatTemplates {
   topics: Record<ChatTopic, { opening: string; closing: string }>;
   formatPurpose(statement: string): string;
   formatPositiveEntry(phrase: string): string;
   formatOtherEntry(phrase: string): string;
+  formatRelatedEntry(phrase: string): string;
   formatGoal(title: string, progress: number): string;
   formatFollowUp(phrase: string): string;
 }
@@ -50,9 +51,11 @@ export const CHAT_TEMPLATES: Record<Locale, ChatTemplates> = {
         closing: 'If this went a little better next week, what would you notice first?',
       },
     },
-    formatPurpose: (statement) => `Your purpose says: “${statement}.”`,
-    formatPositiveEntry: (phrase) => `On a good day you wrote, “${phrase}.”`,
-    formatOtherEntry: (phrase) => `On a flatter day you wrote, “${phrase}.”`,
+    formatPurpose: (statement) => `You have a north to steer by: “${statement}.”`,
+    formatPositiveEntry: (phrase) =>
+      `On a good day you wrote, “${phrase}.” That is something to build on.`,
+    formatRelatedEntry: (phrase) => `It comes up in your journal too: “${phrase}.”`,
+    formatOtherEntry: (phrase) => `On a lower day you wrote, “${phrase}.”`,
     formatGoal: (title, progress) =>
       progress > 0
         ? `You are already ${progress}% of the way through “${title}.”`
@@ -96,8 +99,10 @@ export const CHAT_TEMPLATES: Record<Locale, ChatTemplates> = {
         closing: 'Si la próxima semana esto fuera un poco mejor, ¿qué notarías primero?',
       },
     },
-    formatPurpose: (statement) => `Tu propósito dice: «${statement}».`,
-    formatPositiveEntry: (phrase) => `En un buen día escribiste: «${phrase}».`,
+    formatPurpose: (statement) => `Tienes un norte que te guía: «${statement}».`,
+    formatPositiveEntry: (phrase) =>
+      `En un buen día escribiste: «${phrase}». Ahí tienes en qué apoyarte.`,
+    formatRelatedEntry: (phrase) => `También aparece en tu diario: «${phrase}».`,
     formatOtherEntry: (phrase) => `En un día más gris escribiste: «${phrase}».`,
     formatGoal: (title, progress) =>
       progress > 0
