@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Image } from 'react-native';
 
+import { Conversation } from '@/components/chat/Conversation';
 import type { ChatMessage } from '@/domain/chat';
 import { createChatMessage, createChatThread, createEntry, createGoal } from '@test/factories';
 import { createChatStream, createReplyHandler } from '@test/fakes/chatStream';
@@ -59,7 +60,9 @@ describe('sending a chat message', () => {
     await screen.findByText(/^That/);
     const reply = screen.UNSAFE_getByProps({ 'aria-busy': true });
     const replyElements = new Set(reply.findAll(() => true));
-    const otherElements = screen.root.findAll((element) => !replyElements.has(element));
+    const otherElements = screen
+      .UNSAFE_getByType(Conversation)
+      .findAll((element) => !replyElements.has(element));
     // An element gets a new props object whenever the component that created it renders.
     const previousProps = otherElements.map((element) => element.props);
 

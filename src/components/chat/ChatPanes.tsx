@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, SplitView, TitleBar } from '@/components/ui';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
+import { NavigationBar } from '../common/NavigationBar';
 import { Conversation } from './Conversation';
 import { NewConversationButton } from './NewConversationButton';
 import { ThreadList } from './ThreadList';
@@ -32,7 +33,12 @@ export function ChatPanes({ threadId, onSelectThread }: ChatPanesProps): ReactEl
             <ThreadList selectedThreadId={threadId} onSelect={onSelectThread} />
           </>
         }
-        detail={<Conversation threadId={threadId} />}
+        detail={
+          <>
+            <NavigationBar leading="none" title={t('settings.aiCoach')} />
+            <Conversation threadId={threadId} />
+          </>
+        }
       />
     );
   }

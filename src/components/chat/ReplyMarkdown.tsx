@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
-import { createStyleHook, fonts, radii, space, textStyles } from '@/theme';
+import { createStyleHook, fonts, radii, textStyles } from '@/theme';
 
 /** Loads no image and opens no link: a URL written by a model could carry journal text away. */
 class TextOnlyRenderer extends Renderer {

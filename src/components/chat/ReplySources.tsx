@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, Icon, Text } from '@/components/ui';
 import { getSourceIds, type ChatMessage } from '@/domain/chat';
-import { getEntryLabel } from '@/domain/entry';
 import { useRecords } from '@/hooks/useRecord';
 import { space } from '@/theme';
 
-import { MoodGlyph } from '../artwork/MoodGlyph';
+import { EntryChip } from '../common/EntryChip';
 
 /** Links to the entries and goals that `reply` drew on and that still exist. */
 export function ReplySources({ reply }: { reply: ChatMessage }): ReactElement | null {
@@ -26,12 +25,7 @@ export function ReplySources({ reply }: { reply: ChatMessage }): ReactElement | 
       </Text>
       <View style={styles.chips}>
         {entries.map((entry) => (
-          <Chip
-            key={entry.id}
-            label={getEntryLabel(entry)}
-            leading={<MoodGlyph mood={entry.mood} size={20} />}
-            onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
-          />
+          <EntryChip key={entry.id} entry={entry} />
         ))}
         {goals.map((goal) => (
           <Chip
