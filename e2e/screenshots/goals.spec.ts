@@ -1,7 +1,8 @@
 import { SINGLETON_RECORD_ID } from '@/domain/baseRecord';
-import { createEntry, createGoal } from '@test/factories';
+import { createGoal } from '@test/factories';
 import { createGoals, getRelativeDay } from '@test/goalSupport';
 
+import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
 import { dragProgressToMaximum, openGoalsTab } from '../support/goals';
 
@@ -10,13 +11,29 @@ const LONG_TITLES = {
   es: 'Organizar un taller intergeneracional de restauración de muebles en el centro cultural del barrio',
 };
 
-test('goal lists and detail', async ({ app, app: { t } }) => {
+const MODEL_FAULTS = [
+  ['loading', '[fake:stall]', 'goals.suggestions.loadingTitle'],
+  ['error', '[fake:invalid]', 'errors.title'],
+  ['blocked', '[fake:refuse]', 'safety.blockedTitle'],
+  ['crisis', '[fake:refuse] [fake:crisis]', 'safety.crisisTitle'],
+] as const;
+
+/** Puts a fault marker of the fake model into the following suggestion requests. */
+async function setModelFault({ page }: AppDriver, marker: string) {
+  await page.route('**/ai/goals', (route) => {
+    const body = route.request().postDataJSON();
+    body.context.purpose.statement = marker;
+    return route.continue({ postData: body });
+  });
+}
+
+test('goal lists, detail and suggestions', async ({ app, app: { t } }) => {
   await app.openDemoHome();
   await app.page.getByRole('progressbar').last().scrollIntoViewIfNeeded();
   await app.captureScreenshot('goals-home');
 
   await app.pressControl(t('tabs.Goals'), 'tab');
-  await app.getControl(t('goals.suggestGoals')).waitFor();
+  await app.getText(`${t('goals.lists.active')} · 3`).waitFor();
   await app.captureScreenshot('goals-active');
 
   await app.pressControl(/65%/);
@@ -41,70 +58,9 @@ test('goal lists and detail', async ({ app, app: { t } }) => {
     .first()
     .waitFor();
   await app.captureScreenshot('goals-completed');
-});
 
-test('empty goal lists', async ({ app, app: { t } }) => {
-  await app.openHome();
-  await app.getText(t('goals.summary.emptyMessage')).scrollIntoViewIfNeeded();
-  await app.captureScreenshot('goals-home-empty');
-
-  await app.pressControl(t('tabs.Goals'), 'tab');
-  await app.getText(t('goals.empty.active.title')).waitFor();
-  await app.captureScreenshot('goals-empty');
-
-  await app.pressControl(t('goals.lists.completed'), 'radio');
-  await app.getText(t('goals.empty.completed.title')).waitFor();
-  await app.captureScreenshot('goals-completed-empty');
-});
-
-test('overdue goal with long text', async ({ app, app: { t } }) => {
-  const title = LONG_TITLES[app.locale];
-  const goal = createGoal({
-    title,
-    specific: `${title}. `.repeat(3),
-    measurable: '',
-    achievable: '',
-    relevant: '',
-    progress: 30,
-    timeBound: getRelativeDay(-6),
-  });
-  await openGoalsTab(app, { goal: [goal] });
-  await app.getControl(t('goals.suggestGoals')).waitFor();
-  await app.captureScreenshot('goals-overdue');
-
-  await app.pressControl(/30%/);
-  await app.getControl(t('goals.detail.moveDate')).waitFor();
-  await app.captureScreenshot('goal-overdue');
-
-  const isPhoneLayout = await app.getControl(t('goals.detail.options')).isVisible();
-  if (isPhoneLayout) {
-    await app.pressControl(t('goals.detail.options'));
-    await app.page.getByRole('dialog').waitFor();
-    await app.captureScreenshot('goal-menu');
-  }
-  await app.pressControl(t('goals.editGoal'));
-  await app.fillField(t('goals.fields.title'), `${title}. ${title}`);
-  await app.captureScreenshot('goal-editor-long');
-});
-
-test('goal editor', async ({ app, app: { t } }) => {
-  await openGoalsTab(app);
-  await app.pressControl(t('goals.newGoal'));
-  await app.getControl(t('common.save')).waitFor();
-  await app.captureScreenshot('goal-editor');
-
-  await app.pressControl(t('common.save'));
-  await app.captureScreenshot('goal-editor-invalid');
-
-  await app.pressControl(new RegExp(`^${t('goals.dueDate')}`));
-  await app.page.getByRole('dialog').waitFor();
-  await app.captureScreenshot('goal-editor-date');
-});
-
-test('goal suggestions', async ({ app, app: { t } }) => {
-  await app.openDemoHome();
+  await app.pressControl(t('tabs.Home'), 'tab');
   await app.pressControl(new RegExp(t('purpose.title')));
-  await app.setOffline(true);
   await app.pressControl(t('purpose.suggestGoals'));
   await app.getText(t('goals.suggestions.unavailableTitle')).waitFor();
   await app.captureScreenshot('goal-suggestions-offline');
@@ -127,9 +83,64 @@ test('goal suggestions', async ({ app, app: { t } }) => {
   await app.captureScreenshot('goal-suggestions-finished');
 });
 
-test('goal limit', async ({ app, app: { t } }) => {
-  await openGoalsTab(app, { goal: createGoals(20) });
-  await app.pressControl(t('goals.suggestGoals'));
+test('empty goal lists, failed suggestions and the editor', async ({ app, app: { t } }) => {
+  await app.openHome({
+    aiConsent: [{ id: SINGLETON_RECORD_ID, granted: false, providerName: '' }],
+  });
+  await app.getText(t('goals.summary.emptyMessage')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('goals-home-empty');
+
+  await app.pressControl(t('tabs.Goals'), 'tab');
+  await app.getControl(t('coach.turnOn')).waitFor();
+  await app.captureScreenshot('goals-consent');
+
+  await app.pressControl(t('coach.turnOn'));
+  await app.answerDialog(t('coach.agree'));
+  await app.getControl(t('coach.turnOn')).waitFor({ state: 'hidden' });
+  await app.captureScreenshot('goals-empty');
+
+  for (const [name, marker, textKey] of MODEL_FAULTS) {
+    await setModelFault(app, marker);
+    await app.pressControl(t('goals.suggestGoals'));
+    await app.getText(t(textKey)).waitFor();
+    await app.captureScreenshot(`goal-suggestions-${name}`);
+    await app.pressControl(t('common.close'));
+  }
+
+  await app.pressControl(t('goals.lists.completed'), 'radio');
+  await app.getText(t('goals.empty.completed.title')).waitFor();
+  await app.captureScreenshot('goals-completed-empty');
+
+  await app.pressControl(t('goals.newGoal'));
+  await app.getControl(t('common.save')).waitFor();
+  await app.captureScreenshot('goal-editor');
+
+  await app.pressControl(t('common.save'));
+  await app.captureScreenshot('goal-editor-invalid');
+
+  await app.pressControl(new RegExp(`^${t('goals.dueDate')}`));
+  await app.page.getByRole('dialog').waitFor();
+  await app.captureScreenshot('goal-editor-date');
+});
+
+test('goal limit and an overdue goal with long text', async ({ app, app: { t } }) => {
+  const title = LONG_TITLES[app.locale];
+  const goal = createGoal({
+    title,
+    specific: `${title}. `.repeat(3),
+    measurable: '',
+    achievable: '',
+    relevant: '',
+    progress: 30,
+    timeBound: getRelativeDay(-6),
+  });
+  await openGoalsTab(app, { goal: [goal, ...createGoals(19)] });
+  await app.getText(`${t('goals.lists.active')} · 20`).waitFor();
+  await app.captureScreenshot('goals-overdue');
+
+  await app.pressControl(t('tabs.Home'), 'tab');
+  await app.pressControl(new RegExp(t('purpose.title')));
+  await app.pressControl(t('purpose.suggestGoals'));
   await app.getText(t('goals.limit.title')).waitFor();
   await app.captureScreenshot('goal-suggestions-limit');
 
@@ -137,25 +148,38 @@ test('goal limit', async ({ app, app: { t } }) => {
   await app.pressControl(t('goals.newGoal'));
   await app.getText(t('goals.limit.bannerTitle')).waitFor();
   await app.captureScreenshot('goal-editor-limit');
+  await app.pressControl(t('common.close'));
+
+  await app.pressControl(/30%/);
+  await app.getControl(t('goals.detail.moveDate')).waitFor();
+  await app.captureScreenshot('goal-overdue');
+
+  const isPhoneLayout = await app.getControl(t('goals.detail.options')).isVisible();
+  if (isPhoneLayout) {
+    await app.pressControl(t('goals.detail.options'));
+    await app.page.getByRole('dialog').waitFor();
+    await app.captureScreenshot('goal-menu');
+  }
+  await app.pressControl(t('goals.editGoal'));
+  await app.fillField(t('goals.fields.title'), `${title}. ${title}`);
+  await app.captureScreenshot('goal-editor-long');
 });
 
-test('goals without AI consent', async ({ app, app: { t } }) => {
-  const consent = { id: SINGLETON_RECORD_ID, granted: false, providerName: '' };
-  await openGoalsTab(app, { aiConsent: [consent] });
-  await app.getControl(t('coach.turnOn')).waitFor();
-  await app.captureScreenshot('goals-consent');
-});
+test('goal deleted on another device', async ({ app, app: { t }, secondDevice }) => {
+  await app.openHome({ goal: [createGoal({ progress: 30 })] });
+  await app.pressControl(/30%/);
+  await secondDevice.signIn();
+  await secondDevice.waitForHome();
+  await secondDevice.page.setViewportSize({ width: 834, height: 1194 });
+  await secondDevice.pressControl(/30%/);
+  await app.setOffline(true);
 
-for (const [name, marker, textKey] of [
-  ['loading', '[fake:stall]', 'goals.suggestions.loadingTitle'],
-  ['error', '[fake:invalid]', 'errors.title'],
-  ['blocked', '[fake:refuse]', 'safety.blockedTitle'],
-  ['crisis', '[fake:refuse] [fake:crisis]', 'safety.crisisTitle'],
-] as const) {
-  test(`goal suggestions ${name}`, async ({ app, app: { t } }) => {
-    await openGoalsTab(app, { entry: [createEntry({ body: marker })] });
-    await app.pressControl(t('goals.suggestGoals'));
-    await app.getText(t(textKey)).waitFor();
-    await app.captureScreenshot(`goal-suggestions-${name}`);
-  });
-}
+  await secondDevice.pressControl(t('goals.deleteGoal'));
+  const pushResponse = secondDevice.page.waitForResponse('**/sync/push');
+  await secondDevice.answerDialog(t('common.delete'));
+  await pushResponse;
+
+  await app.setOffline(false);
+  await app.getText(t('goals.missing.title')).waitFor();
+  await app.captureScreenshot('goal-missing');
+});

@@ -35,7 +35,13 @@ export function SuggestionList({
   return (
     <QueryView query={query} skeletonHeights={[64, 400, 400]}>
       {() => (
-        <ScrollBody footer={hasAcceptedGoal && <ShowGoalsButton />}>
+        <ScrollBody
+          footer={
+            hasAcceptedGoal && (
+              <ShowGoalsButton variant={phase === 'open' ? 'secondary' : 'primary'} />
+            )
+          }
+        >
           <View style={styles.introduction}>
             <Text role="heading" variant="display" weight="light">
               {t(`goals.suggestions.${phase}.title`)}

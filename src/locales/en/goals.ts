@@ -37,7 +37,7 @@ export const goals = {
   empty: {
     active: {
       title: 'Choose a next step',
-      message: 'Turn your purpose into a goal you can reach.',
+      message: 'A purpose becomes real through small goals that you can reach.',
     },
     completed: { title: 'Your wins go here', message: 'Every goal you complete is kept here.' },
     pane: { title: 'One step at a time', message: 'A goal’s plan and progress appear here.' },
@@ -108,7 +108,7 @@ export const goals = {
     requestMore: 'Suggest others',
     offline: 'Connect to get suggestions.',
     unavailableTitle: 'Ideas can wait',
-    unavailableMessage: 'In the meantime, you can set a goal yourself.',
+    unavailableMessage: 'You can still set a goal yourself.',
     blockedMessage:
       'Suggestions draw on your purpose, goals and recent entries. You can hide an entry from the coach and ask again.',
     showContext: 'What the coach sees',
