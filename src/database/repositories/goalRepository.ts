@@ -13,7 +13,7 @@ export function listActiveGoals({ client }: Queryable): Promise<Goal[]> {
     .select()
     .from(goals)
     .where(eq(goals.status, 'active'))
-    .orderBy(asc(goals.timeBound), asc(goals.id));
+    .orderBy(asc(goals.timeBound), asc(goals.createdAt), asc(goals.id));
 }
 
 /** Returns the page of completed goals that follows `cursor`, the latest completion first. */
