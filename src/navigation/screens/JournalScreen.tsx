@@ -29,6 +29,7 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactE
   );
 
   function createEntry(): void {
+    setOpenedEntryId(undefined);
     navigation.navigate('EntryEditor');
   }
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui';
@@ -38,6 +38,7 @@ export function EntryList({
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => insertDayHeadings(entries ?? []), [entries]);
   const { requestDeletion } = useDeleteEntry();
+  const [swipedEntryId, setSwipedEntryId] = useState<string | null>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -56,12 +57,15 @@ export function EntryList({
           <SwipeableEntry
             entry={item}
             isSelected={item.id === selectedEntryId}
+            isSwiped={item.id === swipedEntryId}
+            onSwipe={setSwipedEntryId}
             onOpen={onOpenEntry}
             onDelete={requestDeletion}
           />
         )
       }
       ListHeaderComponent={header}
+      onScrollBeginDrag={() => setSwipedEntryId(null)}
       onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1.5}
       // Otherwise a new entry would be inserted above the visible area.

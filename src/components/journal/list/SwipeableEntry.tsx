@@ -11,6 +11,9 @@ import { EntryCard } from '../EntryCard';
 interface SwipeableEntryProps {
   entry: EntrySummary;
   isSelected: boolean;
+  /** The row closes when this turns false, as it does when the list recycles the row. */
+  isSwiped: boolean;
+  onSwipe: (entryId: string) => void;
   onOpen: (entryId: string) => void;
   onDelete: (entryId: string) => Promise<void>;
 }
@@ -19,6 +22,8 @@ interface SwipeableEntryProps {
 export const SwipeableEntry = memo(function SwipeableEntry({
   entry,
   isSelected,
+  isSwiped,
+  onSwipe,
   onOpen,
   onDelete,
 }: SwipeableEntryProps): ReactElement {
@@ -26,10 +31,11 @@ export const SwipeableEntry = memo(function SwipeableEntry({
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  // The list recycles rows, and an open row must not stay open for another entry.
   useEffect(() => {
-    swipeableRef.current?.reset();
-  }, [entry.id]);
+    if (!isSwiped) return;
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.close();
+  }, [isSwiped]);
 
   async function handleDelete(): Promise<void> {
     await onDelete(entry.id);
@@ -40,6 +46,7 @@ export const SwipeableEntry = memo(function SwipeableEntry({
     <Swipeable
       ref={swipeableRef}
       overshootFriction={8}
+      onSwipeableWillOpen={() => onSwipe(entry.id)}
       containerStyle={styles.row}
       childrenContainerStyle={styles.card}
       renderRightActions={() => (
