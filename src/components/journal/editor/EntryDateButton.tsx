@@ -17,15 +17,17 @@ interface EntryDateButtonProps {
 
 export function EntryDateButton({ entryDate, onChange }: EntryDateButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDay, formatShortDate, formatTime } = useFormatters();
+  const { formatLongDate, formatRelativeDay, formatShortDate, formatTime } = useFormatters();
   const today = useToday();
   const [pickerOpenedAt, setPickerOpenedAt] = useState<Date | null>(null);
   const day = getEntryDay(entryDate);
   const wallTime = getEntryWallTime(entryDate);
-  const label = t('journal.editor.dateValue', {
-    day: countDaysBetween(day, today) > 1 ? formatShortDate(day) : formatRelativeDay(day, today),
-    time: formatTime(wallTime),
-  });
+  const label = t('journal.editor.dateValue', { day: formatDay(), time: formatTime(wallTime) });
+
+  function formatDay(): string {
+    if (countDaysBetween(day, today) <= 1) return formatRelativeDay(day, today);
+    return dayjs(day).isSame(today, 'year') ? formatShortDate(day) : formatLongDate(day);
+  }
 
   return (
     <>

@@ -44,7 +44,7 @@ export function ZoomablePhoto({
   }
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View collapsable={false} style={pageStyle}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
