@@ -4,6 +4,7 @@ import { listUnsavedVoiceSessions } from '@/database/repositories/voiceSessionRe
 import { entries } from '@/database/schema/journal';
 import { encodeWav } from '@/domain/audio/wav';
 import type { ApiSchemas } from '@/services/api/types';
+import { createEntry, createVoiceSession } from '@test/factories';
 import { createErrorResponse } from '@test/fakes/network';
 import { createFakePlatform, TEST_PROVIDER_NAME } from '@test/fakes/platform';
 import { pressControl, renderApp } from '@test/renderApp';
@@ -125,7 +126,7 @@ describe('live conversation', () => {
     const { receiveEvents } = await connectToCoach();
     await receiveEvents({ type: 'ready' }, createFinalEvent(2, 'coach', 'What makes it hard?'));
     await receiveEvents(ANSWER_EVENT);
-    expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(`You${ANSWER_EVENT.text}`);
+    expect(screen.getByLabelText('Transcript')).toHaveTextContent(/postponing.*What makes it hard/);
   });
 
   it('warns before the time limit', async () => {
@@ -210,5 +211,27 @@ describe('save sheet', () => {
     platform.requestConfirmation.mockResolvedValue(false);
     await pressControl('Discard');
     expect(await listUnsavedVoiceSessions(database)).toHaveLength(1);
+  });
+});
+
+describe('saved transcript', () => {
+  it('reports a coach turn', async () => {
+    const session = createVoiceSession({ entryId: 'entry' });
+    const entry = createEntry({
+      id: 'entry',
+      title: 'Talk',
+      source: 'voice',
+      voiceSessionId: session.id,
+    });
+    const { platform } = await renderApp({ records: { entry: [entry], voiceSession: [session] } });
+    platform.network.handlers['POST /ai/reports'] = () => null;
+    await pressControl('Journal', 'tab');
+    await pressControl(/^Talk, /);
+    await pressControl(/^Full transcript/);
+    await pressControl('Report this reply');
+    await screen.findByText('Thank you. The reply was reported.');
+    expect(platform.network.getRequestBodies('POST /ai/reports')).toEqual([
+      { text: 'What is on your mind?' },
+    ]);
   });
 });

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Touchable } from '@/components/ui';
+import { Card, IconButton, Touchable } from '@/components/ui';
+import { useReplyActions } from '@/hooks/chat/useReplyActions';
 import { useRecord } from '@/hooks/useRecord';
 import { space } from '@/theme';
 
@@ -37,6 +38,7 @@ export function EntryTranscript({
               personaId={session.personaId}
               turn={turn}
               color={turn.role === 'user' ? 'text' : 'textMuted'}
+              action={turn.role === 'coach' && <ReportButton text={turn.text} />}
             />
           ))}
         </View>
@@ -45,6 +47,22 @@ export function EntryTranscript({
   );
 }
 
+function ReportButton({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const { reportReply } = useReplyActions(text);
+  return (
+    <IconButton
+      variant="plain"
+      icon="flag-outline"
+      size={28}
+      label={t('chat.report')}
+      onPress={reportReply}
+      style={styles.reportButton}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   list: { gap: space[4] },
+  reportButton: { margin: -space[1.5] },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -14,7 +14,7 @@ interface LevelMeterProps {
   isActive: boolean;
 }
 
-export function LevelMeter(props: LevelMeterProps): ReactElement {
+export const LevelMeter = memo(function LevelMeter(props: LevelMeterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -24,7 +24,7 @@ export function LevelMeter(props: LevelMeterProps): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 function LevelBar({
   level,

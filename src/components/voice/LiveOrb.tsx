@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -28,7 +28,7 @@ interface LiveOrbProps {
 }
 
 /** Follows the audio level, and pulses slowly while the coach is preparing a reply. */
-export function LiveOrb({
+export const LiveOrb = memo(function LiveOrb({
   personaId,
   size,
   level,
@@ -71,7 +71,7 @@ export function LiveOrb({
       </Animated.View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useId, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -77,7 +77,7 @@ export function LiveTranscript({ personaId, turns, children }: LiveTranscriptPro
   );
 }
 
-function TopFade(): ReactElement {
+const TopFade = memo(function TopFade(): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
@@ -93,7 +93,7 @@ function TopFade(): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

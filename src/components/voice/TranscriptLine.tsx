@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,8 @@ interface TranscriptLineProps {
   color: ColorName;
   variant?: TextVariant;
   isPartial?: boolean;
+  /** A control opposite the speaker's name. */
+  action?: ReactNode;
 }
 
 export const TranscriptLine = memo(function TranscriptLine({
@@ -21,13 +23,17 @@ export const TranscriptLine = memo(function TranscriptLine({
   color,
   variant,
   isPartial = false,
+  action,
 }: TranscriptLineProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="listitem" style={styles.line}>
-      <Text variant="caption" color="textMuted">
-        {turn.role === 'user' ? t('voice.you') : getPersonaName(personaId)}
-      </Text>
+    <View role="listitem" style={styles.line}>
+      <View style={styles.speaker}>
+        <Text variant="caption" color="textMuted">
+          {turn.role === 'user' ? t('voice.you') : getPersonaName(personaId)}
+        </Text>
+        {action}
+      </View>
       <Text selectable variant={variant} color={color}>
         {isPartial ? turn.text.replace(/[.,;:]?$/, '…') : turn.text}
       </Text>
@@ -37,4 +43,5 @@ export const TranscriptLine = memo(function TranscriptLine({
 
 const styles = StyleSheet.create({
   line: { gap: space[0.5] },
+  speaker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -63,7 +63,7 @@ export class SegmentQueue {
       const offset = status.currentTime > 0 ? Math.round(status.currentTime * SAMPLE_RATE) : 0;
       return this.onProgress(Math.min(segment.startIndex + offset, segment.endIndex));
     }
-    // A segment added between the native end and this event is dropped, and the caller adds it again.
+    // This drops a segment added after the native end; the caller then adds it again.
     this.releasePlaylist();
     this.onProgress(segment.endIndex);
   };

@@ -158,6 +158,7 @@ export class Conversation {
     }
   }
 
+  /** These events can still be in transit when the person ends the conversation. */
   private handleLiveEvent(event: ApiSchemas['VoiceServerEvent']): void {
     switch (event.type) {
       case 'ready':
