@@ -42,9 +42,14 @@ function citeGoal(
     return [];
   }
   const references = [templates.formatGoal(goal.title, goal.progress), goal.marker];
-  const entry = entries.find(({ excerpt }) => hasSharedKeyword(goal.title, extractPhrase(excerpt)));
-  return entry
-    ? [...references, templates.formatRelatedEntry(extractPhrase(entry.excerpt)), entry.marker]
+  const sentence = entries
+    .filter(({ excerpt }) => hasSharedKeyword(goal.title, excerpt))
+    .flatMap(({ excerpt, marker }) =>
+      excerpt.split(/(?<=[.!?])\s/).map((text) => ({ text, marker })),
+    )
+    .find(({ text }) => hasSharedKeyword(goal.title, text));
+  return sentence
+    ? [...references, templates.formatRelatedEntry(extractPhrase(sentence.text)), sentence.marker]
     : references;
 }
 
