@@ -80,6 +80,19 @@ describe('saveEntry', () => {
     expect(await account.photoFiles.listFileNames()).toEqual(['revision.jpg']);
   });
 
+  it('removes a deleted photo from the revisions that share it', async () => {
+    const revision = createEntryRevision({ entryId: 'entry', photoIds: ['saved', 'other'] });
+    const account = await createAccount({
+      entry: [entry],
+      photo: [photo],
+      entryRevision: [revision],
+    });
+    await saveEntry(account, { ...createDraftFromEntry(entry), photoIds: [] });
+    expect(await findRecord(account.database, 'entryRevision', revision.id)).toMatchObject({
+      photoIds: ['other'],
+    });
+  });
+
   it('keeps the text that another device saved during the edit as a revision', async () => {
     const account = await createAccount({ entry: [{ ...entry, body: 'A C' }] });
     await saveEntry(account, { ...createDraftFromEntry(entry), body: 'A B' });

@@ -1,4 +1,6 @@
+import type { Transaction } from '@/database/Database';
 import { deleteRecords, findRecord, saveRecords } from '@/database/records';
+import { listEntryRevisions } from '@/database/repositories/entryRevisionRepository';
 import { createRevisionFromEntry } from '@/domain/conflicts';
 import {
   applyDraft,
@@ -33,12 +35,28 @@ export async function saveEntry(
     const storedEntry = await findRecord(transaction, 'entry', entryId);
     await saveRecords(transaction, 'entry', [applyDraft(draft, storedEntry)]);
     await saveRecords(transaction, 'photo', newPhotos);
-    await deleteRecords(transaction, 'photo', removedPhotoIds);
     if (storedEntry && hasContentConflict(draft, storedEntry)) {
       const revision = createRevisionFromEntry(createId(), storedEntry);
       await saveRecords(transaction, 'entryRevision', [revision]);
     }
+    await deletePhotoRecords(transaction, entryId, removedPhotoIds);
   });
   await drafts.deleteDraft(getEntryDraftKey(entryId));
   await deletePhotoFiles(photoFiles, removedPhotoIds);
+}
+
+/** Deletes the records of `photoIds`, and removes those ids from the entry's revisions. */
+async function deletePhotoRecords(
+  transaction: Transaction,
+  entryId: string,
+  photoIds: string[],
+): Promise<void> {
+  await deleteRecords(transaction, 'photo', photoIds);
+  const updatedRevisions = (await listEntryRevisions(transaction, entryId))
+    .filter((revision) => revision.photoIds.some((id) => photoIds.includes(id)))
+    .map((revision) => ({
+      ...revision,
+      photoIds: revision.photoIds.filter((id) => !photoIds.includes(id)),
+    }));
+  await saveRecords(transaction, 'entryRevision', updatedRevisions);
 }
