@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../Database';
 import { syncMetadata, type SyncMetadata } from '../schema/sync';
