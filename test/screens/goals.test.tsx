@@ -263,6 +263,17 @@ describe('editor draft', () => {
     expect(await readGoal()).toMatchObject({ relevant: 'Edited elsewhere' });
   });
 
+  it('is saved although another device deleted the goal', async () => {
+    const { database, readGoal } = await renderDetail();
+    await chooseMenuAction('Edit goal');
+    await fillField('Specific', 'Edited here');
+    await deleteGoal(database, GOAL_ID);
+    await screen.findByText('This goal is no longer here', { includeHiddenElements: true });
+    await pressControl('Save');
+    await screen.findByText('Edited here');
+    expect(await readGoal()).toMatchObject({ specific: 'Edited here' });
+  });
+
   it.each(['Save', 'Close'])('is deleted after %s', async (buttonName) => {
     await renderNewGoalEditor('Run 5 km');
     await pressControl(buttonName);

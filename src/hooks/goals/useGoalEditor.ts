@@ -11,7 +11,7 @@ import {
   normalizeGoalContent,
   type GoalDraft,
 } from '@/domain/goalDraft';
-import { addGoal, updateGoal } from '@/services/goals/goalCommands';
+import { addGoal, saveGoalEdit } from '@/services/goals/goalCommands';
 
 import { useAccount } from '../useAccount';
 import { useShowToast } from '../useAppServices';
@@ -48,7 +48,7 @@ export function useGoalEditor(goal: Goal | null, onClose: () => void): GoalEdito
 
   const save = useGoalMutation(
     (database, input: GoalContent) =>
-      goal ? updateGoal(database, goal.id, input) : addGoal(database, createId(), input),
+      goal ? saveGoalEdit(database, goal, input) : addGoal(database, createId(), input),
     'success',
   );
   const isSaving = save.isPending || save.isSuccess;

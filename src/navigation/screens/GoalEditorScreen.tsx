@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftStatusLabel } from '@/components/common/DraftStatusLabel';
@@ -27,7 +27,10 @@ export function GoalEditorScreen({ route }: StackScreenProps<'GoalEditor'>): Rea
 function StoredGoalEditor({ goalId }: { goalId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useRecord('goal', goalId);
-  if (query.data) return <Editor key={goalId} goal={query.data} />;
+  // The form stays open when another device deletes the goal.
+  const [goal, setGoal] = useState(query.data);
+  if (query.data && query.data !== goal) setGoal(query.data);
+  if (goal) return <Editor key={goalId} goal={goal} />;
   return (
     <>
       <NavigationBar title={t('goals.editGoal')} leading="close" />

@@ -38,6 +38,15 @@ export function updateGoal(
   });
 }
 
+/** Restores `goal` if another device deleted it during the edit. */
+export function saveGoalEdit(database: Database, goal: Goal, content: GoalContent): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const storedGoal = await findRecord(transaction, 'goal', goal.id);
+    if (!storedGoal && goal.status === 'active') await assertBelowGoalLimit(transaction);
+    await saveRecords(transaction, 'goal', [{ ...(storedGoal ?? goal), ...content }]);
+  });
+}
+
 /**
  * Does nothing if a repeated tap or another device has already changed the status.
  * `progress` is kept, so reopening fully reverts a completion.
