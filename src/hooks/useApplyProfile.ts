@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { SINGLETON_RECORD_ID } from '@/domain/baseRecord';
-import { settingsSchema } from '@/domain/profile';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/profile';
 
 import { useAppServices } from './useAppServices';
 import { useRecord } from './useRecord';
@@ -11,6 +11,8 @@ export function useApplyProfile(): void {
   const { settingsStore } = useAppServices();
   const { data: profile } = useRecord('profile', SINGLETON_RECORD_ID);
   useEffect(() => {
-    if (profile) settingsStore.setState(settingsSchema.parse(profile));
+    if (profile === undefined) return;
+    // Without a profile, the stored settings belong to another account or to deleted data.
+    settingsStore.setState(profile ? settingsSchema.parse(profile) : DEFAULT_SETTINGS);
   }, [profile, settingsStore]);
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findCurrentPurpose } from '@/database/repositories/purposeRepository';
+import { DEFAULT_SETTINGS } from '@/domain/profile';
 import { createErrorResponse } from '@test/fakes/network';
 import { createFakePlatform, TEST_SESSION } from '@test/fakes/platform';
 import { createMemoryStorage } from '@test/fakes/storage';
@@ -81,6 +82,17 @@ describe('session', () => {
     const { platform } = await renderApp();
     await signOut();
     expect(platform.network.getRequestBodies('DELETE /auth/session')).toHaveLength(1);
+  });
+
+  it('gives another account the default settings', async () => {
+    const { platform } = await renderApp({
+      records: { profile: [{ ...DEFAULT_SETTINGS, id: 'current', appearance: 'dark' }] },
+    });
+    await signOut();
+    platform.network.handlers['POST /auth/session'] = () => ({ ...TEST_SESSION, userId: 'user-b' });
+    await pressControl('Sign in with Apple');
+    await pressControl('Settings');
+    expect(await screen.findByRole('button', { name: 'Appearance, System' })).toBeOnTheScreen();
   });
 
   it('shows another account none of the previous draft', async () => {
