@@ -153,3 +153,15 @@ test('scrolling up loads earlier messages', async ({ app }) => {
     await expect(app.getText('Message 0.')).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('Send stays reachable with eight lines in a window shortened by the keyboard', async ({
+  app,
+}) => {
+  await app.openHome();
+  await openChatTab(app);
+  await app.page.setViewportSize({ width: 320, height: 340 });
+
+  await app.fillField(app.t('chat.inputLabel'), 'A line of text\n'.repeat(8));
+
+  await expect(app.getControl(app.t('chat.send'))).toBeInViewport({ ratio: 1 });
+});

@@ -3,7 +3,7 @@ import type { LifeArea } from './lifeArea';
 import { MOODS, type Mood } from './mood';
 
 export const HISTORY_RANGES = [30, 90, 365] as const;
-export const MIN_HISTORY_ENTRY_COUNT = 3;
+const MIN_HISTORY_ENTRY_COUNT = 3;
 export const MAX_VALENCE = 2;
 
 const VALENCE_BY_MOOD: Record<Mood, number> = {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 
 import { listEntriesForCoach } from '@/database/repositories/coachEntryRepository';
 import { listEntryPage } from '@/database/repositories/entryRepository';
@@ -198,5 +199,14 @@ describe('typing', () => {
     const previousProps = elements.map(({ props }) => props);
     await fillField(BODY_LABEL, BODY);
     expect(elements.map(({ props }) => previousProps.includes(props))).toEqual([true, true]);
+  });
+});
+
+describe('mood grid', () => {
+  it('reflows to two columns at 200% text size on a 320 pt screen', async () => {
+    Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+    await renderApp();
+    await pressControl('New entry');
+    expect(await screen.findByRole('radio', { name: 'Frustrated' })).toHaveStyle({ width: 148 });
   });
 });

@@ -9,7 +9,10 @@ import { MOODS, type Mood } from '@/domain/mood';
 import { useHaptics } from '@/hooks/useHaptics';
 import { applyOpacity, createStyleHook, layout, moodColors, radii, space } from '@/theme';
 
-const MAX_COLUMN_COUNT = 6;
+/** Five columns would leave one mood alone in the last row. */
+const COLUMN_COUNTS = [6, 4, 3, 2];
+/** The grid extends into the screen margin, which aligns its outer glyphs with the content. */
+const GRID_OVERHANG = 8;
 /** The width of the longest label at the default text size. */
 const MIN_COLUMN_WIDTH = 58;
 
@@ -26,9 +29,11 @@ export const MoodPicker = memo(function MoodPicker({
   const styles = useStyles();
   const playHaptic = useHaptics();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [gridWidth, setGridWidth] = useState(windowWidth - 2 * layout.screenMargin);
-  const fittingColumnCount = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale));
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
+  const [gridWidth, setGridWidth] = useState(
+    windowWidth - 2 * (layout.screenMargin - GRID_OVERHANG),
+  );
+  const columnCount =
+    COLUMN_COUNTS.find((count) => count * MIN_COLUMN_WIDTH * fontScale <= gridWidth) ?? 1;
 
   return (
     <View
@@ -85,7 +90,7 @@ function MoodOption({ mood, isSelected, width, onPress }: MoodOptionProps): Reac
         variant="tiny"
         align="center"
         color={isSelected ? 'text' : 'textMuted'}
-        style={{ width: width + space[2] }}
+        style={[styles.label, { width: width + space[2] }]}
       >
         {t(`moods.${mood}`)}
       </Text>
@@ -94,14 +99,21 @@ function MoodOption({ mood, isSelected, width, onPress }: MoodOptionProps): Reac
 }
 
 const useStyles = createStyleHook((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space[1] },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: space[1],
+    marginHorizontal: -GRID_OVERHANG,
+  },
   option: { alignItems: 'center', gap: space[1], paddingVertical: space[2] },
+  label: { letterSpacing: -0.2 },
   selection: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: -3,
-    right: -3,
+    left: -2,
+    right: -2,
     borderWidth: 1.5,
     borderColor: colors.primary,
     borderRadius: radii.panel,

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, layout } from '@/theme';
 
-export interface ScreenProps {
+interface ScreenProps {
   children: ReactNode;
   /** A tab screen leaves the bottom safe area to the tab bar. */
   variant?: 'stack' | 'tab';

@@ -12,7 +12,7 @@ import { createStyleHook, layout, space } from '@/theme';
 import { DraftCards } from './DraftCards';
 import { EntryList } from './EntryList';
 import { FilterBar } from './FilterBar';
-import { SearchBar } from './SearchBar';
+import { EntrySearchField } from './EntrySearchField';
 
 interface JournalPaneProps {
   query: EntriesQuery;
@@ -43,7 +43,7 @@ export function JournalPane({
       {filter.searchText === undefined ? (
         <JournalTitleBar onSearch={() => setSearchText('')} />
       ) : (
-        <SearchBar
+        <EntrySearchField
           text={filter.searchText}
           onChangeText={setSearchText}
           onCancel={() => setSearchText(undefined)}

@@ -9,13 +9,17 @@ import { createStyleHook, layout, radii, space } from '@/theme';
 /** Each word becomes a condition, and SQLite limits the depth of an expression. */
 const SEARCH_MAX_LENGTH = 200;
 
-interface SearchBarProps {
+interface EntrySearchFieldProps {
   text: string;
   onChangeText: (text: string) => void;
   onCancel: () => void;
 }
 
-export function SearchBar({ text, onChangeText, onCancel }: SearchBarProps): ReactElement {
+export function EntrySearchField({
+  text,
+  onChangeText,
+  onCancel,
+}: EntrySearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   useAndroidBack(onCancel);
