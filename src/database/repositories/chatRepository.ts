@@ -95,33 +95,39 @@ export async function addExchange(
   ]);
 }
 
-/** Replaces `reply` with a pending one. It gets a new id because `reply` may already be synced. */
+/**
+ * Replaces `reply` with a pending copy, whose text stays until new text arrives. The copy gets a new
+ * id because `reply` may already be synced.
+ */
 export async function restartReply(
   transaction: Transaction,
   reply: ChatMessage,
   newReplyId: string,
 ): Promise<void> {
   await deleteRecords(transaction, 'chatMessage', [reply.id]);
-  await saveRecords(transaction, 'chatMessage', [{ ...reply, ...PENDING_REPLY, id: newReplyId }]);
+  await saveRecords(transaction, 'chatMessage', [{ ...reply, id: newReplyId, state: 'sending' }]);
 }
 
 /** Keeps partial text in case the process is terminated. No query or sync is notified. */
 export async function savePartialReply(
   { client }: Queryable,
   replyId: string,
-  text: string,
+  { text, sources }: ReplyContent,
 ): Promise<void> {
-  await client.update(chatMessages).set({ text }).where(eq(chatMessages.id, replyId));
+  await client.update(chatMessages).set({ text, sources }).where(eq(chatMessages.id, replyId));
 }
 
 /** Does nothing if the reply was deleted while it streamed. */
 export async function finishReply(
   transaction: Transaction,
   replyId: string,
-  content: ReplyContent,
+  { text, state, blockReason, sources }: ReplyContent,
 ): Promise<void> {
   const reply = await findRecord(transaction, 'chatMessage', replyId);
-  if (reply) await saveRecords(transaction, 'chatMessage', [{ ...reply, ...content }]);
+  if (reply)
+    await saveRecords(transaction, 'chatMessage', [
+      { ...reply, text, state, blockReason, sources },
+    ]);
 }
 
 export async function failPendingReplies(transaction: Transaction): Promise<void> {

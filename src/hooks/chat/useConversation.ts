@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
-import { addExchange, restartReply } from '@/database/repositories/chatRepository';
+import {
+  addExchange,
+  restartReply,
+  type ReplyContent,
+} from '@/database/repositories/chatRepository';
 import type { ChatMessage } from '@/domain/chat';
 import { generateReply } from '@/services/chat/generateReply';
 import { isThreadReplying } from '@/stores/chatStore';
@@ -21,6 +25,11 @@ interface Conversation {
   stopReply: () => void;
 }
 
+interface ReplyRequest {
+  savePendingReply: (replyId: string) => Promise<void>;
+  previousContent?: ReplyContent;
+}
+
 export function useConversation(threadId: string): Conversation {
   const { t } = useTranslation();
   const account = useAccount();
@@ -31,10 +40,20 @@ export function useConversation(threadId: string): Conversation {
   const { startReply, updateReply, stopReplies } = store.getState();
 
   /** The reply displays its own failure, so this never rejects. */
-  async function streamReply(replyId: string, signal: AbortSignal): Promise<void> {
+  async function streamReply(
+    replyId: string,
+    signal: AbortSignal,
+    previousContent?: ReplyContent,
+  ): Promise<void> {
     try {
       const onText = (text: string): void => updateReply(replyId, { text });
-      const { text } = await generateReply(account, { replyId, locale, signal, onText });
+      const { text } = await generateReply(account, {
+        replyId,
+        previousContent,
+        locale,
+        signal,
+        onText,
+      });
       if (text && !signal.aborted) AccessibilityInfo.announceForAccessibility(t('chat.replied'));
     } catch (error) {
       updateReply(replyId, { error });
@@ -42,14 +61,14 @@ export function useConversation(threadId: string): Conversation {
   }
 
   const { mutate: requestReply } = useMutation({
-    mutationFn: async (savePendingReply: (replyId: string) => Promise<void>) => {
+    mutationFn: async ({ savePendingReply, previousContent }: ReplyRequest) => {
       // A second tap can arrive before the controls have re-rendered.
       if (isThreadReplying(store.getState(), threadId)) return;
       const replyId = createId();
       const signal = startReply(replyId, threadId);
       try {
         await savePendingReply(replyId);
-        await streamReply(replyId, signal);
+        await streamReply(replyId, signal, previousContent);
       } finally {
         updateReply(replyId, { isStreaming: false });
       }
@@ -58,9 +77,11 @@ export function useConversation(threadId: string): Conversation {
 
   const retryReply = useCallback(
     (reply: ChatMessage) =>
-      requestReply((replyId) =>
-        database.runTransaction((transaction) => restartReply(transaction, reply, replyId)),
-      ),
+      requestReply({
+        previousContent: reply,
+        savePendingReply: (replyId) =>
+          database.runTransaction((transaction) => restartReply(transaction, reply, replyId)),
+      }),
     [database, requestReply],
   );
 
@@ -69,10 +90,12 @@ export function useConversation(threadId: string): Conversation {
     retryReply,
     stopReply: () => stopReplies(threadId),
     sendMessage: (text, onSaved) =>
-      requestReply(async (replyId) => {
-        const exchange = { threadId, messageId: createId(), replyId, text: text.trim() };
-        await database.runTransaction((transaction) => addExchange(transaction, exchange));
-        onSaved?.();
+      requestReply({
+        savePendingReply: async (replyId) => {
+          const exchange = { threadId, messageId: createId(), replyId, text: text.trim() };
+          await database.runTransaction((transaction) => addExchange(transaction, exchange));
+          onSaved?.();
+        },
       }),
   };
 }

@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 import { findRecord } from '@/database/records';
 import { addExchange, deleteThread } from '@/database/repositories/chatRepository';
 import type { ChatMessage } from '@/domain/chat';
@@ -28,18 +30,18 @@ async function arrangeReply(events: ApiSchemas['ChatEvent'][], records: RecordSe
   const stream = createChatStream(events);
   const network = createFakeNetwork({ 'POST /ai/chat': stream.handleRequest });
   const abortController = new AbortController();
-  let onText: (text: string) => void;
-  const firstText = new Promise((resolve) => (onText = resolve));
+  const textEvents = new EventEmitter();
+  const onText = (text: string) => textEvents.emit(text);
   return {
     database,
     stream,
     network,
     abortController,
-    firstText,
-    runReply: () =>
+    waitForText: (text: string) => once(textEvents, text),
+    runReply: (previousContent?: ChatMessage) =>
       generateReply(
         { api: createApiClient(network), database },
-        { replyId, locale: 'es', signal: abortController.signal, onText },
+        { replyId, previousContent, locale: 'es', signal: abortController.signal, onText },
       ),
     findReply: () => findRecord(database, 'chatMessage', replyId),
     getRequests: () => network.getRequestBodies('POST /ai/chat') as ApiSchemas['ChatRequest'][],
@@ -109,29 +111,31 @@ describe('a streamed reply', () => {
   });
 
   it('times out when the stream stalls', async () => {
-    const { runReply, firstText } = await arrangeReply([PARTIAL_DELTA]);
+    const { runReply, waitForText } = await arrangeReply([PARTIAL_DELTA]);
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
     const result = runReply();
-    await firstText;
+    await waitForText('That counts');
     jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
     await expect(result).rejects.toMatchObject({ code: 'timeout' });
   });
 
   it('keeps its partial text without an error when it is stopped', async () => {
-    const { runReply, findReply, firstText, abortController } = await arrangeReply([PARTIAL_DELTA]);
+    const { runReply, findReply, waitForText, abortController } = await arrangeReply([
+      PARTIAL_DELTA,
+    ]);
     const result = runReply();
-    await firstText;
+    await waitForText('That counts');
     abortController.abort();
     await result;
     expect(await findReply()).toMatchObject({ text: 'That counts', state: 'done' });
   });
 
   it('is recovered as an error with its partial text after process termination', async () => {
-    const { runReply, findReply, firstText, database, abortController } = await arrangeReply([
+    const { runReply, findReply, waitForText, database, abortController } = await arrangeReply([
       PARTIAL_DELTA,
     ]);
     const result = runReply();
-    await firstText;
+    await waitForText('That counts');
     await recoverChat({ database });
     expect(await findReply()).toMatchObject({ text: 'That counts', state: 'error' });
     abortController.abort();
@@ -139,15 +143,57 @@ describe('a streamed reply', () => {
   });
 
   it('is not stored once its thread has been deleted', async () => {
-    const { runReply, findReply, firstText, database, stream } = await arrangeReply([
+    const { runReply, findReply, waitForText, database, stream } = await arrangeReply([
       PARTIAL_DELTA,
     ]);
     const result = runReply();
-    await firstText;
+    await waitForText('That counts');
     await database.runTransaction((transaction) => deleteThread(transaction, threadId));
     stream.sendEvent(DONE);
     await result;
     expect(await findReply()).toBeNull();
+  });
+});
+
+describe('an interrupted reply', () => {
+  it('keeps its sources after process termination', async () => {
+    const { runReply, findReply, database, abortController, waitForText } = await arrangeReply(
+      [
+        PARTIAL_DELTA,
+        { type: 'citation', source: 'entry', index: 0 },
+        { type: 'delta', text: '.' },
+      ],
+      { entry: [createEntry({ id: 'walk' })] },
+    );
+    const result = runReply();
+    await waitForText('That counts.');
+    await recoverChat({ database });
+    expect((await findReply())?.sources).toEqual([{ type: 'entry', id: 'walk' }]);
+    abortController.abort();
+    await result;
+  });
+});
+
+describe('a regenerated reply', () => {
+  const previousReply = createChatMessage({ role: 'assistant', text: 'The first reply' });
+
+  it('keeps the previous content when the server is unreachable', async () => {
+    const { runReply, findReply, network } = await arrangeReply([]);
+    network.handlers['POST /ai/chat'] = () => Promise.reject(new Error('Connection refused'));
+    await expect(runReply(previousReply)).rejects.toMatchObject({ code: 'network_error' });
+    expect(await findReply()).toMatchObject({ text: 'The first reply', state: 'done' });
+  });
+
+  it('replaces the previous content with new text', async () => {
+    const { runReply, findReply } = await arrangeReply([PARTIAL_DELTA, DONE]);
+    await runReply(previousReply);
+    expect(await findReply()).toMatchObject({ text: 'That counts' });
+  });
+
+  it('replaces the previous content with a block', async () => {
+    const { runReply, findReply } = await arrangeReply([{ type: 'blocked', crisis: true }]);
+    await runReply(previousReply);
+    expect(await findReply()).toMatchObject({ text: '', blockReason: 'crisis' });
   });
 });
 

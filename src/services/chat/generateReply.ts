@@ -20,6 +20,8 @@ const PARTIAL_SAVE_INTERVAL_MS = 1000;
 
 interface ReplyOptions {
   replyId: string;
+  /** The reply that this one replaces. It is kept unless the attempt yields text or a block. */
+  previousContent?: ReplyContent;
   locale: Locale;
   /** Aborting keeps the text so far as a finished reply. */
   signal: AbortSignal;
@@ -29,7 +31,7 @@ interface ReplyOptions {
 /** Streams the pending reply `replyId` and stores it. A failure stores the partial text, then rejects. */
 export async function generateReply(
   { api, database }: Pick<Account, 'api' | 'database'>,
-  { replyId, locale, signal, onText }: ReplyOptions,
+  { replyId, previousContent, locale, signal, onText }: ReplyOptions,
 ): Promise<ReplyContent> {
   let content = PENDING_REPLY;
   try {
@@ -42,16 +44,23 @@ export async function generateReply(
     for await (const event of streamChatEvents(api, request, signal)) {
       content = applyEvent(content, event, contextWithIds);
       onText(content.text);
-      if (Date.now() - savedAt >= PARTIAL_SAVE_INTERVAL_MS) {
+      // A citation is saved at once: it keeps this reply out of the history if its entry is hidden.
+      const isSaveDue =
+        event.type === 'citation' || Date.now() - savedAt >= PARTIAL_SAVE_INTERVAL_MS;
+      if (isSaveDue && content.text !== '') {
         savedAt = Date.now();
-        await savePartialReply(database, replyId, content.text);
+        await savePartialReply(database, replyId, content);
       }
     }
   } catch (error) {
     content = { ...content, state: signal.aborted ? 'done' : 'error' };
     if (!signal.aborted) throw error;
   } finally {
-    await database.runTransaction((transaction) => finishReply(transaction, replyId, content));
+    const isEmpty = content.text === '' && content.blockReason === null;
+    const storedContent = isEmpty && previousContent?.text ? previousContent : content;
+    await database.runTransaction((transaction) =>
+      finishReply(transaction, replyId, storedContent),
+    );
   }
   return content;
 }
