@@ -1,11 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createArchiveBytes,
-  createEntryWithPhotos,
-  readAccountContent,
-  readTextMember,
-} from '../archive';
+import { createArchiveBytes, createEntryWithPhotos, readAccountContent } from '../archive';
+import { readTextMember } from '../zip';
 import { createEntry } from '../factories';
 import { createReadableFile } from '../fakes/archive';
 import { createFakePlatform } from '../fakes/platform';

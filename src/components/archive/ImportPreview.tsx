@@ -45,6 +45,7 @@ export function ImportPreview({
         title={t(hasChanges ? 'archive.import.previewTitle' : 'archive.import.noChangesTitle')}
         detail={`${fileName}\n${t('archive.exportedOn', { date: formatLongDate(exportedAt) })}`}
       />
+      <ImportCounts variant="preview" summary={summary} />
       {hasChanges && (
         <Banner
           icon="shield-checkmark-outline"
@@ -52,7 +53,6 @@ export function ImportPreview({
           message={t('archive.import.rulesMessage')}
         />
       )}
-      <ImportCounts variant="preview" summary={summary} />
     </ScrollBody>
   );
 }

@@ -52,7 +52,7 @@ export const archive = {
     missingPhotosMessage:
       'The text of every entry is there. You can import a complete export later.',
     reportTitle: 'Import complete',
-    reportMessage: 'Everything is on this device and will sync to your others.',
+    reportMessage: 'Saved here, and ready to sync.',
   },
   outcomes: {
     preview: {

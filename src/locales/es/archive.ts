@@ -28,7 +28,7 @@ export const archive = {
     start: 'Exportar todo',
     readyTitle: 'Tu copia está lista',
     incompleteTitle: 'A tu copia le faltan fotos',
-    share: 'Guardar o compartir',
+    share: 'Guardar o enviar',
     shareIncomplete: 'Guardar sin ellas',
     missingPhotosMessage:
       'Norte no pudo descargar todas las fotos en este dispositivo. Revisa tu conexión, deja que tus otros dispositivos se sincronicen y vuelve a exportar.',
@@ -53,7 +53,7 @@ export const archive = {
     missingPhotosMessage:
       'El texto de todas las entradas sí está. Puedes importar una copia completa más adelante.',
     reportTitle: 'Importación terminada',
-    reportMessage: 'Todo está en este dispositivo y se sincronizará con los demás.',
+    reportMessage: 'Guardado aquí y listo para sincronizar.',
   },
   outcomes: {
     preview: {

@@ -7,8 +7,8 @@ import {
   createPhotoBytes,
   createTestAccount,
   exportToBytes,
-  readTextMember,
 } from '@test/archive';
+import { readTextMember } from '@test/zip';
 import {
   createChatMessage,
   createChatThread,

@@ -10,12 +10,11 @@ import {
   createArchiveBytes,
   createEntryWithPhotos,
   createTestAccount,
-  editRecordsJson,
   importBytes,
   readAccountContent,
-  replaceMembers,
   type TestAccount,
 } from '@test/archive';
+import { editRecordsJson, replaceMembers } from '@test/zip';
 import { createEntry, createGoal } from '@test/factories';
 import { createMemoryDirectory } from '@test/fakes/storage';
 import { openNodeSqliteConnection } from '@test/sqlite';

@@ -7,15 +7,17 @@ import {
   createArchiveBytes,
   createEntryWithPhotos,
   createTestAccount,
-  editRecordsJson,
-  HEADER_FIELD_OFFSETS as FIELDS,
   ignoreProgress,
   importBytes,
-  patchCentralHeader,
   readAccountContent,
+} from '@test/archive';
+import {
+  editRecordsJson,
+  HEADER_FIELD_OFFSETS as FIELDS,
+  patchCentralHeader,
   readTextMember,
   replaceMembers,
-} from '@test/archive';
+} from '@test/zip';
 
 import { ArchiveError } from './ArchiveError';
 import {

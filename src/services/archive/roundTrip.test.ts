@@ -13,8 +13,8 @@ import {
   exportToBytes,
   importBytes,
   readAccountContent,
-  replaceMembers,
 } from '@test/archive';
+import { replaceMembers } from '@test/zip';
 import * as factories from '@test/factories';
 
 const SPECIAL_TEXTS = [
