@@ -33,9 +33,10 @@ interface ArchiveTaskRunner {
 export function useArchiveTask(): ArchiveTaskRunner {
   const { setKeepAwake } = usePlatform().voice;
   const [state, setState] = useState<ArchiveState>({ status: 'idle' });
-  const flowRef = useRef<{ controller: AbortController; isRunning: boolean }>(null);
+  const flowRef = useRef<AbortController>(null);
+  const runningFlowRef = useRef<AbortController>(null);
 
-  useEffect(() => () => flowRef.current?.controller.abort(), []);
+  useEffect(() => () => flowRef.current?.abort(), []);
 
   // The system suspends the app when the screen turns off.
   useEffect(() => {
@@ -45,18 +46,18 @@ export function useArchiveTask(): ArchiveTaskRunner {
   }, [state.status, setKeepAwake]);
 
   function endFlow(finalState: ArchiveState): void {
-    flowRef.current?.controller.abort();
+    flowRef.current?.abort();
     flowRef.current = null;
     setState(finalState);
   }
 
   async function runTask(name: ArchiveTaskName, task: ArchiveTask): Promise<void> {
-    const flow = flowRef.current ?? { controller: new AbortController(), isRunning: false };
-    if (flow.isRunning) return;
-    flow.isRunning = true;
+    const flow = flowRef.current ?? new AbortController();
+    if (runningFlowRef.current === flow) return;
+    runningFlowRef.current = flow;
     flowRef.current = flow;
 
-    const { signal } = flow.controller;
+    const { signal } = flow;
     const showProgress = (fraction: number): void =>
       setState({ status: 'running', task: name, fraction });
     try {
@@ -67,7 +68,7 @@ export function useArchiveTask(): ArchiveTaskRunner {
     } catch (error) {
       if (!signal.aborted) endFlow({ status: 'failed', task: name, error });
     }
-    flow.isRunning = false;
+    if (runningFlowRef.current === flow) runningFlowRef.current = null;
   }
 
   return { state, runTask, resetFlow: () => endFlow({ status: 'idle' }) };

@@ -16,14 +16,16 @@ import {
 } from '@test/archive';
 import { editRecordsJson, replaceMembers } from '@test/zip';
 import { createEntry, createGoal } from '@test/factories';
-import { createMemoryDirectory } from '@test/fakes/storage';
+import { createMemoryDirectory, createMemoryStorage } from '@test/fakes/storage';
 import { openNodeSqliteConnection } from '@test/sqlite';
 
+import { createDraftStorage } from '../account/draftStorage';
 import { deleteEntry } from '../journal/deleteEntry';
 
 const olderEntry = createEntry({ body: 'Older text', updatedAt: 1000 });
 const newerEntry = { ...olderEntry, body: 'Newer text', updatedAt: 2000 };
 const journal = createEntryWithPhotos('a', 'b', 'c');
+const drafts = createDraftStorage(createMemoryStorage(), 'user-a');
 
 function readSyncMetadata({ database }: TestAccount) {
   return database.client.select().from(syncMetadata);
@@ -96,7 +98,7 @@ describe('merging', () => {
 
   it('restores a deleted entry with its photos', async () => {
     const account = await createTestAccount(journal);
-    await deleteEntry(account, journal.entry[0].id);
+    await deleteEntry({ ...account, drafts }, journal.entry[0].id);
 
     await importBytes(account, await createArchiveBytes(journal));
 
@@ -106,7 +108,7 @@ describe('merging', () => {
 
   it('queues a restored entry as a later version than its tombstone', async () => {
     const account = await createTestAccount({ entry: [olderEntry] });
-    await deleteEntry(account, olderEntry.id);
+    await deleteEntry({ ...account, drafts }, olderEntry.id);
     const [tombstone] = await readSyncMetadata(account);
 
     await importBytes(account, await createArchiveBytes({ entry: [olderEntry] }));
@@ -155,6 +157,17 @@ describe('photos', () => {
     const summary = await importBytes(account, await createArchiveBytes(journal));
     expect(summary.counts.photo).toMatchObject({ added: 1, unchanged: 2 });
     expect(await account.photoFiles.listFileNames()).toContain('b.jpg');
+  });
+
+  it('does not restore a photo that a newer edit removed from its entry', async () => {
+    const [entry] = journal.entry;
+    const editedRecords = {
+      entry: [{ ...entry, photoIds: ['a', 'b'], updatedAt: entry.updatedAt + 1 }],
+      photo: journal.photo.slice(0, 2),
+    };
+    const account = await createTestAccount(editedRecords);
+    await importBytes(account, await createArchiveBytes(journal));
+    await expectContent(account, editedRecords);
   });
 
   it('writes no file for a member that no photo record names', async () => {

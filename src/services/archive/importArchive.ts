@@ -7,7 +7,7 @@ import {
 } from '@/database/records';
 import { createRevisionFromEntry, resolveEntryConflict } from '@/domain/conflicts';
 import type { Entry } from '@/domain/entry';
-import { getPhotoFileName } from '@/domain/photo';
+import { getPhotoFileName, type Photo } from '@/domain/photo';
 import { RECORD_TYPES, type RecordByType, type RecordType } from '@/domain/records';
 import type { ReadableFile } from '@/platform/archive';
 
@@ -43,11 +43,12 @@ export async function importArchive(
   );
   const writtenPhotoIds: string[] = [];
 
-  async function writePhotoFiles(): Promise<void> {
-    const advanceProgress = createProgressCounter(reportPhotoProgress, archive.photoMembers.size);
-    for (const [photoId, member] of archive.photoMembers) {
+  async function writePhotoFiles(photos: Photo[]): Promise<void> {
+    const advanceProgress = createProgressCounter(reportPhotoProgress, photos.length);
+    for (const { id: photoId } of photos) {
+      const member = archive.photoMembers.get(photoId);
       const fileName = getPhotoFileName(photoId);
-      if (!(await photoFiles.findUri(fileName))) {
+      if (member && !(await photoFiles.findUri(fileName))) {
         const bytes = await extractPhoto(archive.file, member, () => advanceProgress(0));
         await photoFiles.writeFile(fileName, bytes);
         writtenPhotoIds.push(photoId);
@@ -64,7 +65,7 @@ export async function importArchive(
         archive,
         scaleProgress(reportProgress, 0, PLANNING_FRACTION),
       );
-      await writePhotoFiles();
+      await writePhotoFiles(recordsToSave.photo);
       await saveArchiveRecords(transaction, recordsToSave, createId, reportRecordProgress);
       return summary;
     });

@@ -37,11 +37,15 @@ export async function planImport(
     RECORD_TYPES.map((type) => [type, { added: 0, updated: 0, kept: 0, unchanged: 0 }]),
   ) as ImportSummary['counts'];
   let missingPhotoCount = 0;
+  // Complete before any photo is compared: entries and revisions come first in RECORD_TYPES.
+  const referencedPhotoIds = new Set<string>();
 
   async function getPhotoOutcome(
     id: string,
     recordOutcome: ImportOutcome,
   ): Promise<ImportOutcome | 'missing'> {
+    // A newer edit has removed the photo from its entry.
+    if (recordOutcome === 'added' && !referencedPhotoIds.has(id)) return 'kept';
     if (!photoMembers.has(id)) return recordOutcome === 'added' ? 'missing' : 'unchanged';
     // A record without a file is saved again, which uploads the file: the server may never have had it.
     return (await photoFiles.findUri(getPhotoFileName(id))) ? recordOutcome : 'added';
@@ -54,7 +58,11 @@ export async function planImport(
       const storedRecords = await findRecords(database, type, ids);
       const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
       for (const record of batch) {
-        const recordOutcome = getOutcome(record, storedRecordsById.get(record.id));
+        const storedRecord = storedRecordsById.get(record.id);
+        const recordOutcome = getOutcome(record, storedRecord);
+        for (const photoId of getPhotoIds(recordOutcome === 'kept' ? storedRecord : record)) {
+          referencedPhotoIds.add(photoId);
+        }
         const outcome =
           type === 'photo' ? await getPhotoOutcome(record.id, recordOutcome) : recordOutcome;
         if (outcome === 'missing') {
@@ -80,6 +88,10 @@ function getOutcome(archived: AnyRecord, stored: AnyRecord | undefined): ImportO
   if (!stored) return 'added';
   if (hasSameContent(archived, stored)) return 'unchanged';
   return archived.updatedAt > stored.updatedAt ? 'updated' : 'kept';
+}
+
+function getPhotoIds(record: AnyRecord | undefined): string[] {
+  return record && 'photoIds' in record ? record.photoIds : [];
 }
 
 function hasSameContent(first: Record<string, unknown>, second: Record<string, unknown>): boolean {

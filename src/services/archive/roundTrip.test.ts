@@ -130,6 +130,13 @@ const accountRecords = fc.record({
   }),
 });
 
+/** Import skips a photo that no entry references. */
+function attachPhotosToEntry(records) {
+  const entry = factories.createEntry({ photoIds: records.photo.map((photo) => photo.id) });
+  const photos = records.photo.map((photo) => ({ ...photo, entryId: entry.id }));
+  return { ...records, entry: [...records.entry, entry], photo: photos };
+}
+
 it.each([
   ['as exported', (bytes: Uint8Array) => bytes],
   ['zipped again', (bytes: Uint8Array) => replaceMembers(bytes, {})],
@@ -137,7 +144,7 @@ it.each([
   const photoContents = fc.array(photoBytes, { minLength: 4, maxLength: 4 });
   await fc.assert(
     fc.asyncProperty(accountRecords, photoContents, async (records, contents) => {
-      const source = await createTestAccount(records);
+      const source = await createTestAccount(attachPhotosToEntry(records));
       for (const [index, photo] of records.photo.entries()) {
         await source.photoFiles.writeFile(getPhotoFileName(photo.id), contents[index]);
       }
