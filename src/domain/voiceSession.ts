@@ -14,7 +14,13 @@ export const voiceSessionSchema = baseRecordSchema.extend({
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
   transcript: z.array(
-    z.object({ role: z.enum(['user', 'coach']), text: z.string(), at: timestampSchema }),
+    z.object({
+      role: z.enum(['user', 'coach']),
+      text: z.string(),
+      at: timestampSchema,
+      /** The coach refused this turn, so it must not reach the model again. */
+      isBlocked: z.literal(true).optional(),
+    }),
   ),
   summary: z.string().nullable(),
   state: z.enum(['connecting', 'live', 'ended', 'failed']),

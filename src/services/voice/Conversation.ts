@@ -15,6 +15,7 @@ import { ConversationAudio } from './ConversationAudio';
 import {
   applyTranscriptEvent,
   createInitialState,
+  findBlockedTurnIndex,
   isFinished,
   type ConversationState,
   type EndReason,
@@ -146,6 +147,7 @@ export class Conversation {
       case 'blocked':
         return this.store.setState({
           ...LISTENING_STATE,
+          blockedTurnIndex: findBlockedTurnIndex(this.state.turns),
           ...(event.crisis ? { isCrisis: true } : { turnRejection: 'blocked' }),
         });
       case 'summary':

@@ -38,6 +38,8 @@ export interface ConversationState {
   isCrisis: boolean;
   /** Why the last user turn got no reply. */
   turnRejection: 'blocked' | 'failed' | null;
+  /** The first user turn at or after this index was blocked. */
+  blockedTurnIndex: number | null;
   hasTimeWarning: boolean;
   endReason: EndReason | null;
   /** Set when `status` is `failed`. */
@@ -62,6 +64,7 @@ export function createInitialState(sessionId: string, personaId: PersonaId): Con
     pauseReason: null,
     isCrisis: false,
     turnRejection: null,
+    blockedTurnIndex: null,
     hasTimeWarning: false,
     endReason: null,
     error: null,
@@ -106,17 +109,30 @@ export function applyTranscriptEvent(
   return [...otherTurns, turn].sort((first, second) => first.index - second.index);
 }
 
+/** The `blocked` event names no turn, and a vendor's refusal can precede the first transcript. */
+export function findBlockedTurnIndex(turns: LiveTurn[]): number {
+  return turns.filter(({ role, isFinal }) => role === 'user' && isFinal).at(-1)?.index ?? 0;
+}
+
 /** Returns null for a conversation that never went live. */
 export function buildVoiceSession(state: ConversationState): VoiceSessionInput | null {
   const { sessionId, personaId, startedAt, endedAt, turns, summary, status } = state;
   if (startedAt === null) return null;
+  const blockedTurn = turns.find(
+    ({ role, index }) => role === 'user' && index >= (state.blockedTurnIndex ?? Infinity),
+  );
   return {
     id: sessionId,
     personaId,
     entryId: null,
     startedAt,
     endedAt,
-    transcript: turns.map(({ role, text, at }) => ({ role, text, at })),
+    transcript: turns.map(({ index, role, text, at }) => ({
+      role,
+      text,
+      at,
+      ...(index === blockedTurn?.index && { isBlocked: true }),
+    })),
     summary,
     state: status,
   };

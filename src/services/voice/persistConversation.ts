@@ -24,6 +24,7 @@ async function writeChanges(
   if (state.isClosed && state.turns.length === 0) return deleteVoiceSession(database, session);
 
   const hasFinalTurnChanged =
+    state.blockedTurnIndex !== previousState.blockedTurnIndex ||
     state.turns.length < previousState.turns.length ||
     state.turns.some((turn, index) => turn.isFinal && turn !== previousState.turns[index]);
   if (hasFinalTurnChanged || state.isClosed) return updateVoiceSession(database, session);

@@ -35,7 +35,7 @@ export function saveVoiceEntry(
         photoIds: [],
         source: 'voice',
         voiceSessionId: session.id,
-        hiddenFromCoach: false,
+        hiddenFromCoach: session.transcript.some(({ isBlocked }) => isBlocked),
         entryDate: toEntryDate(session.startedAt),
         createdAt: Date.now(),
       },
