@@ -27,6 +27,7 @@ CREATE TABLE `chat_messages` (
 );
 --> statement-breakpoint
 CREATE INDEX `chat_messages_by_thread` ON `chat_messages` (`thread_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `chat_messages_by_state` ON `chat_messages` (`state`);--> statement-breakpoint
 CREATE TABLE `chat_threads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -68,6 +69,9 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `entries` (`entry_date`,`id`);--> statement-breakpoint
+CREATE INDEX `entries_by_area` ON `entries` (`area`,`entry_date`,`id`);--> statement-breakpoint
+CREATE INDEX `entries_by_mood` ON `entries` (`mood`,`entry_date`,`id`);--> statement-breakpoint
+CREATE INDEX `entries_by_area_and_mood` ON `entries` (`area`,`mood`,`entry_date`,`id`);--> statement-breakpoint
 CREATE TABLE `entry_revisions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -109,17 +113,29 @@ CREATE TABLE `purposes` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `sync_checkpoints` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tag` text,
+	`data_deleted_at` integer,
+	`last_synced_at` integer,
+	`needs_reconciliation` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sync_metadata` (
 	`record_type` text NOT NULL,
 	`record_id` text NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer NOT NULL,
 	`pending` integer NOT NULL,
-	`change_tag` text,
+	`base_version` text,
+	`stored_at` integer NOT NULL,
+	`push_error` text,
+	`upload_state` text,
 	PRIMARY KEY(`record_type`, `record_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `sync_metadata_by_pending` ON `sync_metadata` (`pending`);--> statement-breakpoint
+CREATE INDEX `sync_metadata_pending` ON `sync_metadata` (`record_type`) WHERE pending = 1;--> statement-breakpoint
+CREATE INDEX `sync_metadata_deleted` ON `sync_metadata` (`record_type`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `voice_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

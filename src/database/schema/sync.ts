@@ -16,7 +16,7 @@ export const syncMetadata = sqliteTable(
     /** The version that local edits build on. Null until the record is first pushed or pulled. */
     baseVersion: text('base_version', { mode: 'json' }).$type<VersionVector>(),
     /** When this device first stored the record, by its own clock. */
-    storedAt: integer('stored_at').notNull().default(0),
+    storedAt: integer('stored_at').notNull(),
     /** Why the server refused the record. The push skips it until the next sync. */
     pushError: text('push_error'),
     /** The state of a photo's file. Null when this device has nothing to upload. */

@@ -1,1 +1,0 @@
-CREATE INDEX `chat_messages_by_state` ON `chat_messages` (`state`);

@@ -1,1 +1,0 @@
-ALTER TABLE `sync_metadata` DROP COLUMN `change_tag`;
