@@ -4,9 +4,8 @@ import { resolveLocale } from '@/domain/profile';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { openAccountStorage } from '@/services/account/accountStorage';
 import { createApiClient } from '@/services/api/apiClient';
-import type { ApiSchemas } from '@/services/api/types';
 import type { Session } from '@/services/auth/session';
-import { saveAiConsent } from '@/services/coach/aiConsent';
+import { requestAiConfig, saveAiConsent } from '@/services/coach/aiConsent';
 
 import { seedDemoData } from './demo/seedDemoData';
 import { saveRecordSet, type RecordSet } from './recordSet';
@@ -22,9 +21,7 @@ export async function seedAccount(
   session: Session,
   seed: AccountSeed,
 ): Promise<void> {
-  const { data: config } = await createApiClient(platform.network, session).http.get<
-    ApiSchemas['AiConfig']
-  >('/ai/config');
+  const config = await requestAiConfig(createApiClient(platform.network, session));
   const storage = await openAccountStorage(platform, session.userId);
   try {
     if (await findRecord(storage.database, 'aiConsent', SINGLETON_RECORD_ID)) return;

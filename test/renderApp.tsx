@@ -7,7 +7,8 @@ import { saveAiConsent } from '@/services/coach/aiConsent';
 
 import { saveRecordSet, type RecordSet } from '../dev/recordSet';
 import { createOnboardingAnswers, createPurpose } from './factories';
-import { createFakePlatform, TEST_PROVIDER_NAME, TEST_SESSION } from './fakes/platform';
+import { TEST_PROVIDER_NAME } from './fakes/network';
+import { createFakePlatform, TEST_SESSION } from './fakes/platform';
 
 /** Renders the whole app. By default it is signed in, with a purpose and AI consent, on Home. */
 export async function renderApp({

@@ -1,4 +1,5 @@
 import { countDaysBetween } from './dates';
+import { groupBy } from './groupBy';
 import type { LifeArea } from './lifeArea';
 import { MOODS, type Mood } from './mood';
 
@@ -47,13 +48,9 @@ export interface Headline extends MoodCount {
 
 /** `samples` must be in chronological order. A day without entries has no summary. */
 export function summarizeDays(samples: MoodSample[]): DaySummary[] {
-  const moodsByDay = new Map<string, Mood[]>();
-  for (const { day, mood } of samples) {
-    const moods = moodsByDay.get(day) ?? [];
-    moods.push(mood);
-    moodsByDay.set(day, moods);
-  }
-  return Array.from(moodsByDay, ([day, moods]) => {
+  const samplesByDay = groupBy(samples, (sample) => sample.day);
+  return Array.from(samplesByDay, ([day, daySamples]) => {
+    const moods = daySamples.map((sample) => sample.mood);
     const meanValence = moods.reduce((sum, mood) => sum + VALENCE_BY_MOOD[mood], 0) / moods.length;
     const mood = findClosest(moods, (candidate) => VALENCE_BY_MOOD[candidate] - meanValence);
     return { day, meanValence, mood };

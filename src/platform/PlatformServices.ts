@@ -12,6 +12,7 @@ import { deviceLock, type DeviceLock } from './deviceLock';
 import { requestConfirmation, type RequestConfirmation } from './dialogs';
 import { openDirectory, type OpenDirectory } from './files';
 import { playHaptic, type HapticEffect } from './haptics';
+import { setKeepAwake } from './keepAwake';
 import { lifecycle, type Lifecycle } from './lifecycle';
 import { getDeviceLocale, type DeviceLocale } from './localization';
 import { createNetwork, type Network } from './network';
@@ -54,6 +55,7 @@ export interface PlatformServices {
   openUrl: (url: string) => Promise<unknown>;
   playHaptic: (effect: HapticEffect) => Promise<void>;
   requestConfirmation: RequestConfirmation;
+  setKeepAwake: (isEnabled: boolean) => void;
 }
 
 export function createPlatformServices(apiUrl: string): PlatformServices {
@@ -82,5 +84,6 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     openUrl: openURL,
     playHaptic,
     requestConfirmation,
+    setKeepAwake,
   };
 }

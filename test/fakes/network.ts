@@ -12,6 +12,12 @@ interface FakeRequest {
 /** Returns a JSON body or a `Response`. Throwing simulates an unreachable server. */
 type RouteHandler = (request: FakeRequest) => unknown;
 
+export const TEST_PROVIDER_NAME = 'Test Provider';
+
+export function createAiConfigHandler(providerName = TEST_PROVIDER_NAME) {
+  return { 'GET /ai/config': () => ({ providerName, voiceAvailable: true }) };
+}
+
 export function createErrorResponse(status: number, code: string) {
   return new Response(JSON.stringify({ code, message: code }), { status });
 }

@@ -7,7 +7,7 @@ import type { PlatformServices } from '@/platform/PlatformServices';
 import { openNodeSqliteConnection } from '../sqlite';
 import { createFakeArchiveServices } from './archive';
 import { createFakeDeviceLock } from './deviceLock';
-import { createFakeNetwork } from './network';
+import { createAiConfigHandler, createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePhotoPicker } from './photoPicker';
 import { createMemoryDirectory, createMemoryStorage } from './storage';
@@ -20,7 +20,6 @@ export const TEST_SESSION = {
   providerUserId: 'subject-a',
   dataDeletedAt: null,
 };
-export const TEST_PROVIDER_NAME = 'Test Provider';
 
 export function createFakePlatform() {
   const getDirectory = cacheByKey(createMemoryDirectory);
@@ -39,7 +38,7 @@ export function createFakePlatform() {
       'POST /auth/nonce': () => ({ nonce: 'nonce' }),
       'POST /auth/session': () => TEST_SESSION,
       'DELETE /auth/session': () => null,
-      'GET /ai/config': () => ({ providerName: TEST_PROVIDER_NAME, voiceAvailable: true }),
+      ...createAiConfigHandler(),
       ...createSyncHandlers(),
     }),
     notifications: createFakeNotifications(),
@@ -57,14 +56,12 @@ export function createFakePlatform() {
     clearImageCache: createAsyncSpy(),
     copyText: createAsyncSpy(),
     createId: () => randomUUID(),
-    getDeviceLocale: jest
-      .fn()
-      .mockReturnValue({
-        languages: ['en'],
-        regionCode: 'US',
-        uses24HourClock: false,
-        firstWeekday: 0,
-      }),
+    getDeviceLocale: jest.fn().mockReturnValue({
+      languages: ['en'],
+      regionCode: 'US',
+      uses24HourClock: false,
+      firstWeekday: 0,
+    }),
     hideSplashScreen: jest.fn(),
     openAppSettings: createAsyncSpy(),
     openDirectory: (location, name) => getDirectory(`${location}/${name}`),
@@ -72,6 +69,7 @@ export function createFakePlatform() {
     openUrl: createAsyncSpy(),
     playHaptic: createAsyncSpy(),
     requestConfirmation: jest.fn().mockResolvedValue(true),
+    setKeepAwake: jest.fn(),
   } satisfies PlatformServices;
 }
 

@@ -52,6 +52,5 @@ export function createFakeVoiceServices() {
     openSocket,
     isMicrophoneDenied: jest.fn().mockResolvedValue(false),
     requestMicrophonePermission: jest.fn().mockResolvedValue(true),
-    setKeepAwake: jest.fn(),
   };
 }

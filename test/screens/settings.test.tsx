@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { assertAiConsent } from '@/services/coach/aiConsent';
+import { findRecord } from '@/database/records';
 import { colorsByScheme } from '@/theme';
 import { createFakePlatform } from '@test/fakes/platform';
 import { pressControl, renderApp } from '@test/renderApp';
@@ -47,7 +47,7 @@ describe('AI consent', () => {
     await screen.findByRole('switch', { name: 'AI coach', checked: true });
     await pressControl('AI coach', 'switch');
     await screen.findByRole('switch', { name: 'AI coach', checked: false });
-    await expect(assertAiConsent(database)).rejects.toMatchObject({ code: 'consent_required' });
+    expect(await findRecord(database, 'aiConsent', 'current')).toMatchObject({ granted: false });
   });
 
   it('is requested again for another provider', async () => {

@@ -5,8 +5,8 @@ import { entries } from '@/database/schema/journal';
 import { encodeWav } from '@/domain/audio/wav';
 import type { ApiSchemas } from '@/services/api/types';
 import { createEntry, createVoiceSession } from '@test/factories';
-import { createErrorResponse } from '@test/fakes/network';
-import { createFakePlatform, TEST_PROVIDER_NAME } from '@test/fakes/platform';
+import { createErrorResponse, TEST_PROVIDER_NAME } from '@test/fakes/network';
+import { createFakePlatform } from '@test/fakes/platform';
 import { pressControl, renderApp } from '@test/renderApp';
 import { ANSWER_EVENT, createFinalEvent, GREETING_EVENT } from '@test/voice/events';
 

@@ -5,7 +5,8 @@ import { saveAiConsent } from '@/services/coach/aiConsent';
 import { Conversation } from '@/services/voice/Conversation';
 
 import { createPurpose } from '../factories';
-import { createFakePlatform, TEST_PROVIDER_NAME, TEST_SESSION } from '../fakes/platform';
+import { TEST_PROVIDER_NAME } from '../fakes/network';
+import { createFakePlatform, TEST_SESSION } from '../fakes/platform';
 import { createTestDatabase } from '../sqlite';
 import { GREETING_EVENT } from './events';
 import { flushPromises } from './fakeTimers';

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MoodGlyph } from '@/components/artwork/MoodGlyph';
+import { EntryChip } from '@/components/common/EntryChip';
 import { Chip, Section } from '@/components/ui';
-import { getEntryLabel } from '@/domain/entry';
 import { useRecords } from '@/hooks/useRecord';
 import { space } from '@/theme';
 
@@ -14,7 +12,6 @@ const COLLAPSED_ENTRY_COUNT = 6;
 /** Links to the entries that a purpose version drew on and that still exist. */
 export function SourceEntries({ entryIds }: { entryIds: string[] }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data: entries = [] } = useRecords('entry', entryIds);
   const [isExpanded, setIsExpanded] = useState(false);
   if (entries.length === 0) return null;
@@ -24,12 +21,7 @@ export function SourceEntries({ entryIds }: { entryIds: string[] }): ReactElemen
     <Section title={t('purpose.sourcesTitle')}>
       <View style={styles.chips}>
         {visibleEntries.map((entry) => (
-          <Chip
-            key={entry.id}
-            label={getEntryLabel(entry)}
-            leading={<MoodGlyph mood={entry.mood} size={20} />}
-            onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
-          />
+          <EntryChip key={entry.id} entry={entry} />
         ))}
         {visibleEntries.length < entries.length && (
           <Chip

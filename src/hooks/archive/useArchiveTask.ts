@@ -31,7 +31,7 @@ interface ArchiveTaskRunner {
 
 /** Runs the tasks of one export or import flow, and holds the state that they produce. */
 export function useArchiveTask(): ArchiveTaskRunner {
-  const { setKeepAwake } = usePlatform().voice;
+  const { setKeepAwake } = usePlatform();
   const [state, setState] = useState<ArchiveState>({ status: 'idle' });
   const flowRef = useRef<AbortController>(null);
   const runningFlowRef = useRef<AbortController>(null);

@@ -7,15 +7,12 @@ import {
   setAudioModeAsync,
   setIsAudioActiveAsync,
 } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { runWithoutAppLock } from '../appLockExemption';
 import { openDirectory } from '../files';
 import { createAudioAdapter, type VoiceAudioAdapter } from './audioAdapter';
 import type { AudioDevice } from './AudioDevice';
 import { openSocket, type OpenSocket } from './socket';
-
-const KEEP_AWAKE_TAG = 'voice';
 
 export interface VoiceServices {
   audio: VoiceAudioAdapter;
@@ -24,7 +21,6 @@ export interface VoiceServices {
   isMicrophoneDenied: () => Promise<boolean>;
   /** Resolves to whether the permission is granted. */
   requestMicrophonePermission: () => Promise<boolean>;
-  setKeepAwake: (isEnabled: boolean) => void;
 }
 
 const audioDevice: AudioDevice = {
@@ -42,9 +38,4 @@ export const voiceServices: VoiceServices = {
     (await getRecordingPermissionsAsync()).status === PermissionStatus.DENIED,
   requestMicrophonePermission: async () =>
     (await runWithoutAppLock(requestRecordingPermissionsAsync)).granted,
-  setKeepAwake: (isEnabled) => {
-    const applyChange = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
-    // Android rejects when the activity is gone, and then there is no screen to keep on.
-    applyChange(KEEP_AWAKE_TAG).catch(() => undefined);
-  },
 };

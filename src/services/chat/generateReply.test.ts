@@ -5,7 +5,7 @@ import { addExchange, deleteThread } from '@/database/repositories/chatRepositor
 import type { ChatMessage } from '@/domain/chat';
 import { createChatMessage, createEntry, createGoal } from '@test/factories';
 import { createChatStream } from '@test/fakes/chatStream';
-import { createErrorResponse, createFakeNetwork } from '@test/fakes/network';
+import { createAiConfigHandler, createErrorResponse, createFakeNetwork } from '@test/fakes/network';
 import { createTestDatabase } from '@test/sqlite';
 
 import type { RecordSet } from '../../../dev/recordSet';
@@ -28,7 +28,10 @@ async function arrangeReply(events: ApiSchemas['ChatEvent'][], records: RecordSe
     addExchange(transaction, { threadId, messageId: 'message', replyId, text: 'Hello' }),
   );
   const stream = createChatStream(events);
-  const network = createFakeNetwork({ 'POST /ai/chat': stream.handleRequest });
+  const network = createFakeNetwork({
+    ...createAiConfigHandler(),
+    'POST /ai/chat': stream.handleRequest,
+  });
   const abortController = new AbortController();
   const textEvents = new EventEmitter();
   const onText = (text: string) => textEvents.emit(text);

@@ -35,7 +35,7 @@ export async function generateReply(
 ): Promise<ReplyContent> {
   let content = PENDING_REPLY;
   try {
-    await assertAiConsent(database);
+    await assertAiConsent({ api, database }, signal);
     const conversation = await loadConversation(database, replyId);
     const contextWithIds = await buildCoachContext(database);
     const request = { locale, context: contextWithIds.context, ...conversation };

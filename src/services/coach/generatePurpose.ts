@@ -22,7 +22,7 @@ export async function generatePurpose(
   { api, database, createId }: Account,
   { answers, tagLabels, locale, signal }: GenerationOptions,
 ): Promise<ApiSchemas['PurposeResponse']> {
-  await assertAiConsent(database);
+  await assertAiConsent({ api, database }, signal);
   const { context, entryIds } = await buildCoachContext(database, PURPOSE_ENTRY_COUNT);
   const { passions, talents, values, vision } = answers;
   const request: ApiSchemas['PurposeRequest'] = {

@@ -4,7 +4,7 @@ import { findRecord } from '@/database/records';
 import { listSuggestedGoals } from '@/database/repositories/goalRepository';
 import type { Goal } from '@/domain/goal';
 import { createGoal, createPurpose } from '@test/factories';
-import { createFakeNetwork } from '@test/fakes/network';
+import { createAiConfigHandler, createFakeNetwork } from '@test/fakes/network';
 import { createGoals, createGoalsResponse, getRelativeDay } from '@test/goalSupport';
 import { createTestDatabase } from '@test/sqlite';
 
@@ -22,7 +22,7 @@ async function setUpAccount({
 } = {}) {
   const database = await createTestDatabase({ purpose: [createPurpose()], goal: goals });
   await saveAiConsent(database, { granted, providerName: 'Test Provider' });
-  const network = createFakeNetwork({ [ROUTE]: () => response });
+  const network = createFakeNetwork({ ...createAiConfigHandler(), [ROUTE]: () => response });
   return { database, network, api: createApiClient(network), createId: () => randomUUID() };
 }
 

@@ -20,7 +20,7 @@ export async function suggestGoals(
   locale: Locale,
   signal?: AbortSignal,
 ): Promise<SuggestionResult> {
-  await assertAiConsent(database);
+  await assertAiConsent({ api, database }, signal);
   await assertBelowGoalLimit(database);
   const { context } = await buildCoachContext(database);
   const request: ApiSchemas['GoalsRequest'] = { locale, today: toCalendarDay(Date.now()), context };

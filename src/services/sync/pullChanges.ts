@@ -2,7 +2,7 @@ import { getCheckpoint, updateCheckpoint } from '@/database/repositories/syncChe
 
 import type { ApiSchemas } from '../api/types';
 import { applyRemoteRecords } from './applyRemoteRecords';
-import { groupBy } from './groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { requestPull } from './syncApi';
 import type { SyncContext } from './syncContext';
 

@@ -10,7 +10,7 @@ import type { SyncMetadata } from '@/database/schema/sync';
 import { getLocalVersion } from '@/domain/versionVector';
 
 import type { ApiSchemas } from '../api/types';
-import { groupBy } from './groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { requestPush, type SyncRecord } from './syncApi';
 import type { SyncContext } from './syncContext';
 

@@ -195,12 +195,12 @@ describe('finishing', () => {
       const fixture = await startFixture();
       await triggerExit(fixture);
       await flushPromises();
-      const { device, getSocket, setKeepAwake } = fixture;
+      const { device, getSocket, platform } = fixture;
       expect([device.isCapturing(), device.isPlaying()]).toEqual([false, false]);
       expect(device.calls.at(-1)).toBe('setAudioActive(false)');
       expect(await device.directory.listFileNames()).toEqual([]);
       expect(getSocket().isClosed).toBe(true);
-      expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
+      expect(platform.setKeepAwake.mock.calls).toEqual([[true], [false]]);
       expect(jest.getTimerCount()).toBe(0);
     });
   });

@@ -31,7 +31,7 @@ const LISTENING_STATE = { phase: 'listening', reply: null } as const;
 
 interface ConversationOptions {
   account: Pick<Account, 'api' | 'database' | 'createId'>;
-  platform: Pick<PlatformServices, 'voice' | 'lifecycle'>;
+  platform: Pick<PlatformServices, 'voice' | 'lifecycle' | 'setKeepAwake'>;
   personaId: PersonaId;
   locale: Locale;
   /** Called when the conversation goes live and when it finishes. */
@@ -72,12 +72,12 @@ export class Conversation {
 
   async start(): Promise<void> {
     const { account, platform, personaId, locale } = this.options;
-    platform.voice.setKeepAwake(true);
+    platform.setKeepAwake(true);
     this.unsubscribeFromLifecycle = platform.lifecycle.subscribe((appState) => {
       if (appState === 'background') this.pause('background');
     });
     try {
-      await assertAiConsent(account.database);
+      await assertAiConsent(account);
       const { context } = await buildCoachContext(account.database);
       if (this.state.isClosed) return;
       this.connection = new VoiceConnection({
@@ -199,7 +199,7 @@ export class Conversation {
     const wasLive = this.state.status === 'live';
     this.store.setState({ ...outcome, endedAt: Date.now(), reply: null });
     this.unsubscribeFromLifecycle?.();
-    this.options.platform.voice.setKeepAwake(false);
+    this.options.platform.setKeepAwake(false);
     clearTimeout(this.deadlineTimer);
     this.deadlineTimer = setTimeout(() => this.close(), SUMMARY_TIMEOUT_MS);
     // iOS suppresses haptics while the microphone is open.

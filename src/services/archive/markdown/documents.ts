@@ -5,7 +5,7 @@ import { ONBOARDING_QUESTIONS } from '@/domain/onboarding';
 import { PERMA_ELEMENTS } from '@/domain/purpose';
 import type { Formatters } from '@/locales/formatters';
 
-import { groupBy } from '../../sync/groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { RECORDS_MEMBER_NAME, type ArchiveContent } from '../archiveFormat';
 import { createJournalDocuments } from './journalDocuments';
 import {

@@ -2,7 +2,7 @@ import { getEntryWallTime } from '@/domain/dates';
 import type { Entry, EntryRevision } from '@/domain/entry';
 import type { VoiceSession } from '@/domain/voiceSession';
 
-import { groupBy } from '../../sync/groupBy';
+import { groupBy } from '@/domain/groupBy';
 import { getPhotoMemberName } from '../archiveFormat';
 import type { MarkdownContext } from './documents';
 import {
