@@ -1,5 +1,6 @@
 import { getCheckpoint } from '@/database/repositories/syncCheckpointRepository';
 
+import { readResponseBytes } from '../api/readResponseBytes';
 import type { ApiSchemas } from '../api/types';
 import type { SyncContext } from './syncContext';
 
@@ -46,7 +47,7 @@ export async function requestPhotoDownload(
   const response = await context.api.fetch(await getPhotoPath(context, photoId), {
     signal: AbortSignal.timeout(TRANSFER_TIMEOUT_MS),
   });
-  return new Uint8Array(await response.arrayBuffer());
+  return readResponseBytes(response);
 }
 
 export async function requestLastDeletion({ api }: SyncContext): Promise<DataDeletion> {

@@ -6,6 +6,7 @@ import type { OpenDirectory } from '@/platform/files';
 
 import { REQUEST_TIMEOUT_MS, type ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/ApiError';
+import { readResponseBytes } from '../api/readResponseBytes';
 
 interface SampleRequest {
   personaId: PersonaId;
@@ -37,7 +38,7 @@ async function downloadSample(
   const path = `/ai/personas/${personaId}/sample?locale=${locale}`;
   try {
     const response = await api.fetch(path, { signal });
-    return new Uint8Array(await response.arrayBuffer());
+    return await readResponseBytes(response);
   } catch (error) {
     if (!signal.aborted) throw error;
     throw new ApiError('timeout', `No response from ${path} within ${REQUEST_TIMEOUT_MS} ms`);
