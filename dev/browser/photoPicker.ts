@@ -4,4 +4,5 @@ import { createPhotoPicker } from '@/platform/photoPicker';
 export const browserPhotoPicker = createPhotoPicker({
   readFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   deleteFile: (uri) => URL.revokeObjectURL(uri),
+  deleteAllFiles: async () => undefined,
 });

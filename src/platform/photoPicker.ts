@@ -10,6 +10,7 @@ import {
 import { limitPhotoSize, type PhotoSize } from '@/domain/photo';
 
 import { runWithoutAppLock } from './appLockExemption';
+import { openDirectory } from './files';
 
 const JPEG_QUALITY = 0.8;
 
@@ -30,12 +31,15 @@ export interface PhotoSelection {
 export interface PhotoPicker {
   /** `maxCount` must be at least 1: the system pickers treat 0 as unlimited. */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PhotoSelection>;
+  /** Deletes the copies that a terminated process left behind. */
+  deleteTemporaryFiles: () => Promise<void>;
 }
 
 /** The copies that the picker and the encoder create. Originals among them still hold GPS tags. */
 interface TemporaryFiles {
   readFile: (uri: string) => Promise<Uint8Array<ArrayBuffer>>;
   deleteFile: (uri: string) => void;
+  deleteAllFiles: () => Promise<void>;
 }
 
 const FAILURES_BY_ERROR_CODE: Record<string, PickerFailure> = {
@@ -69,6 +73,7 @@ export function createPhotoPicker(temporaryFiles: TemporaryFiles): PhotoPicker {
   }
 
   return {
+    deleteTemporaryFiles: temporaryFiles.deleteAllFiles,
     pickPhotos: async (source, maxCount) => {
       const result = await runWithoutAppLock(() => launchPicker(source, maxCount)).catch(mapError);
       if (typeof result === 'string') return { photos: [], failure: result };
@@ -84,6 +89,10 @@ export const photoPicker = createPhotoPicker({
     if (!uri.startsWith('file:')) return;
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+  deleteAllFiles: async () => {
+    await openDirectory('cache', 'ImagePicker').deleteAllFiles();
+    await openDirectory('cache', 'ImageManipulator').deleteAllFiles();
   },
 });
 

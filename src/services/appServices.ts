@@ -36,9 +36,10 @@ export async function createAppServices(
   ]);
   const deviceStore = createDeviceStore(platform);
 
-  // A terminated process can leave an export or reply audio in the cache directory.
+  // A terminated process can leave an export, an original photo or reply audio in the cache.
   await Promise.allSettled([
     platform.archive.deleteTemporaryFiles(),
+    platform.photoPicker.deleteTemporaryFiles(),
     platform.voice.audio.deleteTemporaryFiles(),
   ]);
 

@@ -10,6 +10,7 @@ export function createPhotoSelection(
 
 export function createFakePhotoPicker() {
   return {
+    deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
     pickPhotos: jest
       .fn<Promise<PhotoSelection>, Parameters<PhotoPicker['pickPhotos']>>()
       .mockResolvedValue(createPhotoSelection(1)),
