@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { layout } from '@/theme';
 
-/** Follows the window, so a tablet in split screen gets the phone layout. */
+/** A tablet in split screen and a phone in landscape both get the phone layout. */
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= layout.tabletMinWidth;
+  const { width, height } = useWindowDimensions();
+  return width >= layout.tabletMinWidth && height >= layout.tabletMinHeight;
 }

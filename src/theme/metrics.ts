@@ -28,4 +28,5 @@ export const layout = {
   buttonHeight: 54,
   contentMaxWidth: 640,
   tabletMinWidth: 768,
+  tabletMinHeight: 480,
 } as const;

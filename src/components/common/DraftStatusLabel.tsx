@@ -14,7 +14,7 @@ export function DraftStatusLabel({ status }: { status: DraftStatus }): ReactElem
   return (
     <View style={styles.row}>
       <Icon name={isSaved ? 'checkmark' : 'alert-circle-outline'} size={14} color={color} />
-      <Text variant="caption" color={color}>
+      <Text variant="caption" color={color} style={styles.label}>
         {t(isSaved ? 'common.draftSaved' : 'common.draftNotSaved')}
       </Text>
     </View>
@@ -22,5 +22,6 @@ export function DraftStatusLabel({ status }: { status: DraftStatus }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space[1] },
+  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space[1] },
+  label: { flexShrink: 1 },
 });

@@ -46,6 +46,6 @@ export function AnswerCard({ question, answers, onEdit }: AnswerCardProps): Reac
 
 const styles = StyleSheet.create({
   card: { gap: space[2] },
-  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space[1.5] },
 });

@@ -20,6 +20,7 @@ import { LiveTranscript } from './LiveTranscript';
 
 /** The height of everything except the orb and the transcript, which share the rest. */
 const FIXED_CONTENT_HEIGHT = 340;
+const MIN_ORB_SIZE = 64;
 const MAX_ORB_SIZE = 360;
 
 interface LiveConversationProps {
@@ -31,7 +32,8 @@ export function LiveConversation({ conversation, state }: LiveConversationProps)
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const level = useAudioLevel(conversation.audio.levelStore);
-  const orbSize = Math.min(MAX_ORB_SIZE, (height - FIXED_CONTENT_HEIGHT) / (1 + fontScale));
+  const availableHeight = (height - FIXED_CONTENT_HEIGHT) / (1 + fontScale);
+  const orbSize = Math.max(MIN_ORB_SIZE, Math.min(MAX_ORB_SIZE, availableHeight));
   const activity = getActivity(state);
   return (
     <>

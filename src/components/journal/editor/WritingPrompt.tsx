@@ -35,7 +35,7 @@ export function WritingPrompt({ entryTitle, onSelect }: WritingPromptProps): Rea
       >
         <View style={styles.heading}>
           <View style={[styles.dot, { backgroundColor: permaColors[prompt.element] }]} />
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.title}>
             {t('journal.prompts.title')}
           </Text>
         </View>
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
   },
   question: { flex: 1, gap: space[1] },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space[1.5] },
+  title: { flexShrink: 1 },
   dot: { width: space[2], height: space[2], borderRadius: radii.full },
 });
