@@ -12,8 +12,8 @@ export function describeError(error: unknown, t: TFunction): string {
 }
 
 function isDiskFullError(error: unknown): boolean {
+  if (typeof error !== 'object' || error === null) return false;
   return (
-    error instanceof Error &&
-    (DISK_FULL_PATTERN.test(error.message) || isDiskFullError(error.cause))
+    DISK_FULL_PATTERN.test(String(error)) || ('cause' in error && isDiskFullError(error.cause))
   );
 }

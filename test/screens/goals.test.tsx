@@ -8,6 +8,7 @@ import type { Goal } from '@/domain/goal';
 import { NEW_GOAL_DRAFT_KEY } from '@/domain/goalDraft';
 import { deleteGoal, updateGoal } from '@/services/goals/goalCommands';
 import { createGoal } from '@test/factories';
+import { createPullResponse } from '@test/fakes/syncHandlers';
 import { createGoals, getRelativeDay } from '@test/goalSupport';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 
@@ -264,10 +265,19 @@ describe('editor draft', () => {
   });
 
   it('is saved although another device deleted the goal', async () => {
-    const { database, readGoal } = await renderDetail();
+    const { platform, readGoal } = await renderDetail();
     await chooseMenuAction('Edit goal');
     await fillField('Specific', 'Edited here');
-    await deleteGoal(database, GOAL_ID);
+    const tombstone = {
+      type: 'goal' as const,
+      id: GOAL_ID,
+      updatedAt: Date.now(),
+      version: { tablet: Date.now() },
+      payload: null,
+    };
+    platform.network.handlers['GET /sync/pull'] = () =>
+      createPullResponse({ records: [tombstone] });
+    await act(async () => platform.lifecycle.emit('active'));
     await screen.findByText('This goal is no longer here', { includeHiddenElements: true });
     await pressControl('Save');
     await screen.findByText('Edited here');
