@@ -37,7 +37,7 @@ export function StateMessage({
           </Text>
         )}
       </View>
-      {children && <View style={styles.group}>{children}</View>}
+      {children && <View style={[styles.group, styles.actions]}>{children}</View>}
     </ScrollView>
   );
 }
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     paddingBottom: space[12],
   },
   group: { gap: space[2], maxWidth: '100%' },
+  actions: { minWidth: 200 },
 });
