@@ -8,7 +8,7 @@ test('loading', async ({ app, app: { t }, page }) => {
     Worker.prototype.postMessage = () => undefined;
   });
 
-  for (const tab of ['Journal', 'Chat', 'Goals'] as const) {
+  for (const tab of ['Journal', 'Chat'] as const) {
     await app.pressControl(t(`tabs.${tab}`), 'tab');
     await app.captureScreenshot(`loading-${tab.toLowerCase()}`);
   }

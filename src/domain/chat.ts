@@ -23,7 +23,6 @@ export const chatMessageSchema = baseRecordSchema.extend({
   createdAt: timestampSchema,
 });
 
-export type ChatThread = z.infer<typeof chatThreadSchema>;
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
 export function isSendableMessage(text: string): boolean {

@@ -94,6 +94,8 @@ export function QuestionStep({
               })
             : undefined
         }
+        // The message stays near the caret, where the keyboard cannot cover it.
+        errorPosition={error === 'tooShort' ? 'above' : 'below'}
         footer={
           <>
             {answer !== '' && <DraftStatusLabel status={draft.status} />}

@@ -11,6 +11,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** Set when a heading above the field already shows the label. */
   isLabelHidden?: boolean;
   error?: string;
+  errorPosition?: 'above' | 'below';
   /** A row inside the frame, such as a character counter. */
   footer?: ReactNode;
 }
@@ -18,6 +19,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 export function TextField({
   isLabelHidden = false,
   error,
+  errorPosition = 'below',
   footer,
   style,
   ...props
@@ -32,6 +34,7 @@ export function TextField({
           {props.label}
         </Text>
       )}
+      {hasError && errorPosition === 'above' && <FieldError message={error} />}
       <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
         <TextInput
           {...props}
@@ -41,7 +44,7 @@ export function TextField({
         />
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      {hasError && <FieldError message={error} />}
+      {hasError && errorPosition === 'below' && <FieldError message={error} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 export const home = {
   greetings: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
   newEntry: 'Nueva entrada',
-  talkToCoach: 'Hablar con tu coach',
+  talkToCoach: 'Coach de voz',
   chat: 'Chat',
 };

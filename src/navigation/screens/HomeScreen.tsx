@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActiveGoalsSummary } from '@/components/goals/ActiveGoalsSummary';
+import { MoodCalendar } from '@/components/history/MoodCalendar';
 import { QuickActions } from '@/components/home/QuickActions';
 import { TodayMood } from '@/components/journal/TodayMood';
 import { PurposeHeadline } from '@/components/purpose/PurposeHeadline';
@@ -46,6 +47,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <View style={columnStyle}>
           <QuickActions />
           <ActiveGoalsSummary />
+          {isTablet && (
+            <MoodCalendar onSelectDay={(day) => navigation.navigate('DayEntries', { day })} />
+          )}
         </View>
       </ScrollBody>
     </Screen>

@@ -69,7 +69,7 @@ export function JournalPane({
           )
         }
       </QueryView>
-      {filter.searchText === undefined && (
+      {filter.searchText === undefined && !query.isLoadingError && (
         <IconButton
           icon="add"
           variant="primary"
