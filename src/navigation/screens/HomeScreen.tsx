@@ -43,9 +43,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <PurposeHeadline />
           <UnsavedConversationCard />
           <TodayMood />
+          <QuickActions />
         </View>
         <View style={columnStyle}>
-          <QuickActions />
           <ActiveGoalsSummary />
           {isTablet && (
             <MoodCalendar onSelectDay={(day) => navigation.navigate('DayEntries', { day })} />
