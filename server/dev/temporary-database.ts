@@ -16,10 +16,19 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 
   const url = new URL(serverUrl);
   url.pathname = name;
-  return {
-    url: url.href,
-    drop: () => executeStatement(serverUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
-  };
+  let dropResult: Promise<void> | undefined;
+  return { url: url.href, drop: () => (dropResult ??= dropDatabase(serverUrl, name)) };
+}
+
+/** WITH (FORCE) fails for a role other than a superuser while autovacuum runs in the database. */
+async function dropDatabase(serverUrl: string, name: string): Promise<void> {
+  await executeStatement(serverUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await executeStatement(
+    serverUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${name}' AND usename = current_user`,
+  );
+  await executeStatement(serverUrl, `DROP DATABASE ${name}`);
 }
 
 async function executeStatement(url: string, statement: string): Promise<void> {
